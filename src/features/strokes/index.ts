@@ -1,0 +1,2 @@
+export {STROKES} from './strokes';
+export * from './types';
