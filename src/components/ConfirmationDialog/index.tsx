@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+
+import {Panel} from 'components/Panel';
+import {PrimaryButton} from 'components/PrimaryButton';
+import {SecondaryButton} from 'components/SecondaryButton';
+import {Text} from 'components/Text';
+import {layout} from 'theme';
+
+import {styles} from './styles';
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  /** Called for Cancel, a tap outside the dialog and Android's back button. */
+  onDismiss(): void;
+}
+
+export function ConfirmationDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onDismiss,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.modal}>
+        <Panel
+          role="alertdialog"
+          aria-label={title}
+          isPadded={false}
+          style={layout.shrink}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
+            <Text role="heading" variant="messageTitle" align="center">
+              {title}
+            </Text>
+            <Text
+              variant="bodyLarge"
+              color="contentSecondary"
+              align="center"
+              style={styles.message}>
+              {message}
+            </Text>
+            <PrimaryButton isCompact label={confirmLabel} onPress={onConfirm} />
+            <SecondaryButton
+              isCompact
+              label={t('common.cancel')}
+              onPress={onDismiss}
+            />
+          </ScrollView>
+        </Panel>
+      </Modal>
+    </Portal>
+  );
+}

@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'Palascope',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  retry: 'Erneut versuchen',
+  done: 'Fertig',
+  reference: 'Referenz',
+  best: 'Bestwert',
+  latest: 'Zuletzt',
+  clipsStayPrivate: 'Clips bleiben auf diesem Handy',
+  storageFull:
+    'Der Speicher deines Handys ist voll. Schaff Platz und versuch es noch einmal.',
+  saveFailed: 'Das Speichern hat nicht geklappt. Versuch es noch einmal.',
+};
