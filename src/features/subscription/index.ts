@@ -1,0 +1,4 @@
+export * from './callWithTimeout';
+export * from './config';
+export * from './entitlement';
+export * from './quota';

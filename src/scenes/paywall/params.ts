@@ -1,0 +1,2 @@
+/** None: `useQuotaGate` holds the action that continues after a purchase. */
+export type PaywallParams = undefined;

@@ -1,0 +1,31 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radii, shadows, spacing} from 'theme';
+
+export const CARD_PADDING = 20;
+
+export const styles = StyleSheet.create({
+  screen: {paddingVertical: spacing.small},
+  glow: {flex: 1, borderRadius: radii.panel, boxShadow: shadows.header},
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.paywallBorder,
+    backgroundColor: colors.surfaceLow,
+  },
+  content: {
+    flexGrow: 1,
+    gap: 18,
+    paddingTop: CARD_PADDING,
+    paddingHorizontal: CARD_PADDING,
+  },
+  compactContent: {gap: spacing.medium},
+  plans: {gap: spacing.small},
+  closeButton: {
+    position: 'absolute',
+    top: spacing.medium,
+    right: spacing.medium,
+  },
+});
