@@ -1,0 +1,164 @@
+import type {AppStateStatus} from 'react-native';
+
+import {REFERENCES} from 'assets/references';
+import {saveAnalysis} from 'data/repositories/analysisRepository';
+import {isStorageFull} from 'data/repositories/storageSpace';
+import {
+  type AnalysisOutcome,
+  analyzeClip,
+  loadAnalysisModels,
+} from 'features/analysis';
+import {type AnalysisInput, createAnalysis} from 'features/history';
+import type {Handedness} from 'features/strokes';
+
+import {finishAnalysis} from '../actions';
+import {beginAnalysis, countAttempt, failAnalysis} from '../pendingAnalysis';
+import {updateRuntime} from '../runtime';
+import {updateSettings} from '../settings';
+import {selectCanAnalyzeOwnClip} from '../subscription';
+import type {AppThunk, RootState} from '../types';
+
+/** Also ends a launch loop on a clip that crashes the app. */
+const MAX_ATTEMPT_COUNT = 2;
+
+/** Runs the pending analysis if it is processing. A redundant call does nothing. */
+export function runPendingAnalysis(): AppThunk<Promise<void>> {
+  return (dispatch, getState, {analysisQueue, flushState}) =>
+    analysisQueue.enqueueTask(async signal => {
+      const {pendingAnalysis: pending, runtime} = getState();
+      if (!pending || pending.failure || !runtime.isAppActive) {
+        return;
+      }
+      if (isQuotaExhausted(getState(), pending)) {
+        dispatch(failAnalysis('quota_exhausted'));
+      } else if (pending.attemptCount >= MAX_ATTEMPT_COUNT) {
+        dispatch(failAnalysis('interrupted'));
+      } else {
+        // Stored first, because a kill leaves no time to count the attempt.
+        dispatch(countAttempt());
+        await flushState();
+        await dispatch(runAttempt(pending, signal));
+      }
+      await flushState();
+    });
+}
+
+/** Runs the failed analysis again. A `handedness` also replaces the setting. */
+export function retryAnalysis(
+  handedness?: Handedness,
+): AppThunk<'started' | 'quota_exhausted'> {
+  return (dispatch, getState) => {
+    const pending = getState().pendingAnalysis;
+    if (!pending?.failure) {
+      return 'started';
+    }
+    if (isQuotaExhausted(getState(), pending)) {
+      return 'quota_exhausted';
+    }
+    if (handedness) {
+      dispatch(updateSettings({handedness}));
+    }
+    dispatch(
+      beginAnalysis({...pending, handedness: handedness ?? pending.handedness}),
+    );
+    dispatch(runPendingAnalysis());
+    return 'started';
+  };
+}
+
+/** Stops the running analysis in the background and resumes it on return. */
+export function handleAppStateChange(status: AppStateStatus): AppThunk {
+  return (dispatch, _, {analysisQueue}) => {
+    dispatch(updateRuntime({isAppActive: status === 'active'}));
+    if (status === 'active') {
+      dispatch(runPendingAnalysis());
+    } else if (status === 'background') {
+      analysisQueue.abortRunningTask();
+    }
+  };
+}
+
+export function preloadModels(): AppThunk {
+  return (_dispatch, _getState, {modelRuntime}) => {
+    // The analysis repeats a failed load and reports the error then.
+    loadAnalysisModels(modelRuntime).catch(() => {});
+  };
+}
+
+function isQuotaExhausted(state: RootState, {source}: AnalysisInput): boolean {
+  return source === 'own' && !selectCanAnalyzeOwnClip(state);
+}
+
+/** Finishes or fails the analysis; an interrupted attempt leaves it processing. */
+function runAttempt(
+  input: AnalysisInput,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    try {
+      const outcome = await dispatch(runPipeline(input, signal));
+      if (outcome.status === 'done') {
+        await dispatch(saveOutcome(input, outcome));
+      } else if (outcome.status === 'failed') {
+        // iOS breaks the decoder of an app that leaves the foreground.
+        const isInterrupted =
+          outcome.failureReason === 'unreadable' &&
+          (signal.aborted || !getState().runtime.isAppActive);
+        if (!isInterrupted) {
+          dispatch(failAnalysis(outcome.failureReason));
+        }
+      }
+    } catch (error) {
+      console.warn(`analysis ${input.id} failed unexpectedly`, error);
+      dispatch(failAnalysis('unexpected_error'));
+    }
+  };
+}
+
+function runPipeline(
+  {strokeId, handedness, videoPath}: AnalysisInput,
+  signal: AbortSignal,
+): AppThunk<Promise<AnalysisOutcome>> {
+  return async (dispatch, _, services) => {
+    const {assetResolver, clipDecoder, fileStore, modelRuntime} = services;
+    const [models, clipPath] = await Promise.all([
+      loadAnalysisModels(modelRuntime),
+      videoPath === null
+        ? assetResolver.resolveFilePath(REFERENCES[strokeId].video)
+        : fileStore.getAbsolutePath(videoPath),
+    ]);
+    if (signal.aborted) {
+      return {status: 'cancelled'};
+    }
+    return analyzeClip({
+      clipPath,
+      strokeId,
+      handedness,
+      decoder: clipDecoder,
+      models,
+      signal,
+      onProgress: analysisProgress =>
+        dispatch(updateRuntime({analysisProgress})),
+    });
+  };
+}
+
+function saveOutcome(
+  input: AnalysisInput,
+  {rating, poster}: Extract<AnalysisOutcome, {status: 'done'}>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const analysis = createAnalysis(input, rating);
+    try {
+      await saveAnalysis(services, analysis, rating, poster);
+    } catch {
+      const isFull = await isStorageFull(services.fileStore);
+      dispatch(failAnalysis(isFull ? 'storage_full' : 'save_failed'));
+      return;
+    }
+    // After a cancellation during the save, the next task removes the record.
+    if (getState().pendingAnalysis) {
+      dispatch(finishAnalysis(analysis));
+    }
+  };
+}

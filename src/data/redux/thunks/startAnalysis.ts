@@ -1,0 +1,138 @@
+import {nanoid} from '@reduxjs/toolkit';
+
+import {moveClip} from 'data/repositories/analysisFiles';
+import {
+  logCleanupError,
+  removeAnalysis,
+} from 'data/repositories/analysisRepository';
+import {isClipTooLarge, isStorageFull} from 'data/repositories/storageSpace';
+import type {AnalysisInput} from 'features/history';
+import type {StrokeId} from 'features/strokes';
+import type {TemporaryClip} from 'services/clipPicker';
+
+import {beginAnalysis} from '../pendingAnalysis';
+import {updateRuntime} from '../runtime';
+import {selectCanAnalyzeOwnClip} from '../subscription';
+import type {AppThunk} from '../types';
+import {discardAnalysis} from './deleteData';
+import {runPendingAnalysis} from './runAnalysis';
+
+export type StartResult =
+  | {status: 'started'; analysisId: string}
+  | {
+      status:
+        | 'cancelled'
+        /** Another analysis is starting or processing. */
+        | 'busy'
+        | 'quota_exhausted'
+        | 'storage_full'
+        | 'too_large'
+        | 'failed';
+    };
+
+type StartThunk = AppThunk<Promise<StartResult>>;
+
+export function checkOwnClipAllowed(): AppThunk<
+  Promise<'allowed' | 'quota_exhausted' | 'storage_full'>
+> {
+  return async (_, getState, {fileStore}) => {
+    if (!selectCanAnalyzeOwnClip(getState())) {
+      return 'quota_exhausted';
+    }
+    return (await isStorageFull(fileStore)) ? 'storage_full' : 'allowed';
+  };
+}
+
+export function importClip(strokeId: StrokeId): StartThunk {
+  return guardStart(async (dispatch, _, {clipPicker}) => {
+    const status = await dispatch(checkOwnClipAllowed());
+    if (status !== 'allowed') {
+      return {status};
+    }
+    const clip = await clipPicker.pickClip();
+    return clip
+      ? dispatch(startOwnAnalysis(strokeId, clip))
+      : {status: 'cancelled'};
+  });
+}
+
+/** Keeps the clip even if Pro has expired since `checkOwnClipAllowed`; the run checks again. */
+export function acceptRecordedClip(
+  strokeId: StrokeId,
+  clip: TemporaryClip,
+): StartThunk {
+  return guardStart(startOwnAnalysis(strokeId, clip));
+}
+
+export function startReferenceAnalysis(strokeId: StrokeId): StartThunk {
+  return guardStart(
+    startAnalysis({
+      id: nanoid(),
+      strokeId,
+      source: 'template',
+      videoPath: null,
+      // Every reference video shows a right-handed player.
+      handedness: 'right',
+    }),
+  );
+}
+
+/** Allows one start at a time, and removes its temporary files however it ends. */
+function guardStart(startThunk: StartThunk): StartThunk {
+  return async (dispatch, getState, {fileStore}) => {
+    const {pendingAnalysis: pending, runtime} = getState();
+    if (runtime.isStartingAnalysis || (pending && !pending.failure)) {
+      return {status: 'busy'};
+    }
+    dispatch(updateRuntime({isStartingAnalysis: true}));
+    try {
+      return await dispatch(startThunk);
+    } catch (error) {
+      console.warn('analysis failed to start', error);
+      return {status: 'failed'};
+    } finally {
+      await fileStore.clearTemporaryFiles().catch(logCleanupError);
+      dispatch(updateRuntime({isStartingAnalysis: false}));
+    }
+  };
+}
+
+function startOwnAnalysis(strokeId: StrokeId, clip: TemporaryClip): StartThunk {
+  return async (dispatch, getState, services) => {
+    if (isClipTooLarge(clip)) {
+      return {status: 'too_large'};
+    }
+    const {analysisQueue, fileStore} = services;
+    const id = nanoid();
+    let videoPath: string;
+    try {
+      videoPath = await analysisQueue.enqueueTask(() =>
+        moveClip(fileStore, id, clip),
+      );
+    } catch {
+      await removeAnalysis(services, id).catch(logCleanupError);
+      const isFull = await isStorageFull(fileStore, clip.sizeBytes);
+      return {status: isFull ? 'storage_full' : 'failed'};
+    }
+    const {handedness} = getState().settings;
+    return dispatch(
+      startAnalysis({id, strokeId, source: 'own', videoPath, handedness}),
+    );
+  };
+}
+
+function startAnalysis(input: Omit<AnalysisInput, 'createdAt'>): StartThunk {
+  return async (dispatch, getState, {analysisQueue, flushState}) => {
+    const failedAnalysis = getState().pendingAnalysis;
+    if (failedAnalysis) {
+      dispatch(discardAnalysis(failedAnalysis.id));
+    }
+    // Queued, so that a cancelled run that is still ending cannot affect this one.
+    await analysisQueue.enqueueTask(() => {
+      dispatch(beginAnalysis({...input, createdAt: new Date().toISOString()}));
+      return flushState();
+    });
+    dispatch(runPendingAnalysis());
+    return {status: 'started', analysisId: input.id};
+  };
+}

@@ -1,0 +1,3 @@
+export {createAnalysis} from './createAnalysis';
+export {sortOldestFirst} from './sortOldestFirst';
+export * from './types';
