@@ -1,0 +1,2 @@
+export * from './displayValues';
+export * from './measurements';

@@ -1,0 +1,3 @@
+export * from './pictureLayout';
+export * from './playerFraming';
+export * from './splitFraming';

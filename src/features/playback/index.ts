@@ -1,0 +1,3 @@
+export * from './frameTiming';
+export * from './phaseAlignment';
+export * from './seekQueue';
