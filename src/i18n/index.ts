@@ -1,3 +1,8 @@
 export {createI18n} from './createI18n';
 export * from './formatters';
-export {getDeviceLanguage} from './languages';
+export {
+  LANGUAGES,
+  useDeviceLanguage,
+  type Language,
+  type LanguageSetting,
+} from './languages';

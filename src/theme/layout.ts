@@ -27,6 +27,7 @@ export const shadows = {
 } as const;
 
 export const layout = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.screenBackground},
   fill: {flex: 1},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},

@@ -11,6 +11,7 @@ export const fontFamilies = {
 const {semiBold, bold, extraBold, black} = fontFamilies;
 
 export const typography = {
+  countdownValue: {fontFamily: black, fontSize: 220, lineHeight: 260},
   gaugeValue: {fontFamily: black, fontSize: 50, lineHeight: 54},
   scoreValue: {fontFamily: black, fontSize: 36, lineHeight: 40},
   displayTitle: {fontFamily: black, fontSize: 32, lineHeight: 37},

@@ -1,5 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createFadeStops, GradientFill} from 'components/GradientFill';
@@ -21,6 +27,7 @@ interface Props {
   hasTopInset?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 export function Screen({
@@ -31,6 +38,7 @@ export function Screen({
   hasTopInset = true,
   contentStyle,
   children,
+  onScroll,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
@@ -40,12 +48,14 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View style={[styles.screen, safeAreaStyle]}>
+    <View style={[layout.screen, safeAreaStyle]}>
       {header && <View style={styles.header}>{header}</View>}
       <View style={layout.fill}>
         {isScrollable ? (
           <ScrollView
             alwaysBounceVertical={false}
+            scrollEventThrottle={16}
+            onScroll={onScroll}
             contentContainerStyle={[styles.content, contentStyle]}>
             {children}
           </ScrollView>

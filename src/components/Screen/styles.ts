@@ -1,9 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, spacing} from 'theme';
+import {spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: colors.screenBackground},
   header: {
     zIndex: 1,
     paddingTop: spacing.extraSmall,

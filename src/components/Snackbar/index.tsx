@@ -10,12 +10,27 @@ import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from 'components/Text';
+import {colors, typography} from 'theme';
 
 import {styles} from './styles';
 
-const DISPLAY_DURATION_MS = 5000;
+const MESSAGE_DURATION_MS = 5000;
+const ACTION_DURATION_MS = 10_000;
 
-type ShowSnackbar = (message: string) => void;
+interface SnackbarAction {
+  label: string;
+  onPress(): void;
+}
+
+interface SnackbarState {
+  /** A new key restarts the display timer. */
+  key: number;
+  isVisible: boolean;
+  message?: string;
+  action?: SnackbarAction;
+}
+
+type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
@@ -34,29 +49,36 @@ interface Props {
 /** Shows one message at a time below the header, clear of the pinned buttons. */
 export function SnackbarProvider({children}: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const [snackbar, setSnackbar] = useState({
-    key: 0,
-    message: '',
-    isVisible: false,
-  });
-  const showSnackbar = useCallback<ShowSnackbar>(message => {
-    // A new key restarts the display timer.
-    setSnackbar(({key}) => ({key: key + 1, message, isVisible: true}));
+  const [{key, isVisible, message, action}, setState] = useState<SnackbarState>(
+    {key: 0, isVisible: false},
+  );
+  const showSnackbar = useCallback<ShowSnackbar>((newMessage, newAction) => {
+    setState(state => ({
+      key: state.key + 1,
+      isVisible: true,
+      message: newMessage,
+      action: newAction,
+    }));
   }, []);
   return (
     <SnackbarContext value={showSnackbar}>
       {children}
       <Snackbar
-        key={snackbar.key}
-        visible={snackbar.isVisible}
-        duration={DISPLAY_DURATION_MS}
-        onDismiss={() =>
-          setSnackbar(current => ({...current, isVisible: false}))
+        key={key}
+        visible={isVisible}
+        duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        action={
+          action && {
+            ...action,
+            textColor: colors.bestScoreColor,
+            labelStyle: typography.controlLabel,
+          }
         }
+        onDismiss={() => setState(state => ({...state, isVisible: false}))}
         wrapperStyle={[styles.wrapper, {top: insets.top}]}
         style={styles.snackbar}>
         <Text role="alert" variant="controlLabel">
-          {snackbar.message}
+          {message}
         </Text>
       </Snackbar>
     </SnackbarContext>

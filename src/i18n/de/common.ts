@@ -7,7 +7,7 @@ export const common = {
   retry: 'Erneut versuchen',
   done: 'Fertig',
   reference: 'Referenz',
-  best: 'Bestwert',
+  best: 'Rekord',
   latest: 'Zuletzt',
   clipsStayPrivate: 'Clips bleiben auf diesem Handy',
   storageFull:

@@ -1,0 +1,7 @@
+export const onboarding = {
+  title: 'Ein Schlag.\nEin Score. Ein Tipp.',
+  armQuestion: 'Welcher ist dein Schlagarm?',
+  privacyTitle: 'Deine Clips bleiben bei dir',
+  privacyCaption: 'Kein Konto. Kein Upload. Läuft offline.',
+  start: 'Los geht’s',
+};

@@ -1,0 +1,15 @@
+export const home = {
+  newAnalysis: 'New analysis',
+  firstStroke: {
+    title: 'Film your first\u00A0stroke',
+    caption: 'Get a score and one\u00A0thing\u00A0to change.',
+  },
+  notAnalysed: 'Not analysed yet',
+  improved: 'Improved',
+  focusNext: 'Focus next',
+  scoreChange: '{{previousScore}} to {{score}}',
+  bestLabel: '{{strokeName}}, best {{score}}',
+  bestWithDeltaLabel: '{{strokeName}}, best {{score}}, latest change {{delta}}',
+  unreadableAnalyses_one: '{{count}} saved analysis couldn’t be read',
+  unreadableAnalyses_other: '{{count}} saved analyses couldn’t be read',
+};

@@ -1,0 +1,7 @@
+export const onboarding = {
+  title: 'One stroke.\nOne score. One fix.',
+  armQuestion: 'Which is your racket arm?',
+  privacyTitle: 'Your clips stay on this phone',
+  privacyCaption: 'No account. No upload. Works offline.',
+  start: 'Get started',
+};

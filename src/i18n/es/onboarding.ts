@@ -1,0 +1,7 @@
+export const onboarding = {
+  title: 'Un golpe. Una nota.\nUn consejo.',
+  armQuestion: '¿Con qué brazo juegas?',
+  privacyTitle: 'Tus vídeos se quedan en tu móvil',
+  privacyCaption: 'Sin cuenta, sin subir nada, sin conexión.',
+  start: 'Empezar',
+};

@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  image: {position: 'absolute', top: 0, right: 0, bottom: 0, width: '60%'},
+  imageFade: {width: '35%', marginLeft: -1},
+  text: {
+    width: '54%',
+    minHeight: 140,
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingVertical: spacing.large,
+    paddingLeft: 20,
+  },
+});

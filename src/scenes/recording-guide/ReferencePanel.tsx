@@ -1,0 +1,69 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {REFERENCES} from 'assets/references';
+import {FramingCorners} from 'components/FramingCorners';
+import {Icon} from 'components/Icon';
+import {Overline} from 'components/Overline';
+import {Panel} from 'components/Panel';
+import {SwingLoop} from 'components/SwingLoop';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import type {StrokeId} from 'features/strokes';
+import {useServices} from 'services/ServicesContext';
+import {layout} from 'theme';
+
+import {styles} from './styles';
+
+interface Props {
+  strokeId: StrokeId;
+  isMirrored: boolean;
+}
+
+export function ReferencePanel({strokeId, isMirrored}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Panel isPadded={false} style={styles.referencePanel}>
+      <ReferencePlayer strokeId={strokeId} isMirrored={isMirrored} />
+      <View style={styles.referenceText}>
+        <Overline label={t('common.reference')} />
+        <Text variant="messageTitle">{t('guide.reference.title')}</Text>
+        <Text color="contentSecondary">{t('guide.reference.caption')}</Text>
+      </View>
+    </Panel>
+  );
+}
+
+function ReferencePlayer({strokeId, isMirrored}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {assetResolver} = useServices();
+  const isMotionReduced = useReducedMotion();
+  const [isPlaying, setIsPlaying] = useState(!isMotionReduced);
+  const reference = REFERENCES[strokeId];
+  return (
+    <View style={styles.referencePlayer}>
+      <SwingLoop
+        rating={reference.loadRating()}
+        videoUri={assetResolver.getVideoUri(reference.video)}
+        posterSource={reference.still}
+        isPlaying={isPlaying}
+        isMirrored={isMirrored}
+        hasOverlay={false}
+        style={layout.overlay}
+      />
+      <FramingCorners inset={12} cornerSize={22} />
+      <Touchable
+        aria-label={t(
+          isPlaying ? 'guide.reference.pause' : 'guide.reference.play',
+        )}
+        onPress={() => setIsPlaying(!isPlaying)}
+        style={styles.playButton}>
+        <View style={[layout.center, styles.playIcon]}>
+          <Icon name={isPlaying ? 'pause' : 'play'} size={18} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {HeaderBar} from 'components/HeaderBar';
+import {PrimaryButton} from 'components/PrimaryButton';
+import {Screen} from 'components/Screen';
+import {SecondaryButton} from 'components/SecondaryButton';
+import type {StrokeId} from 'features/strokes';
+import type {SceneProps} from 'scenes/routes';
+
+import {PlacementDiagram} from './placement-diagram';
+import {ReferencePanel} from './ReferencePanel';
+import {styles} from './styles';
+import {TipCard} from './TipCard';
+import {useRecordingGuideViewModel} from './useRecordingGuideViewModel';
+
+/** The ball that each stroke's criteria assume. */
+const BALL_FEEDS: Record<StrokeId, 'waist' | 'chest' | 'lob'> = {
+  forehand: 'waist',
+  backhand: 'waist',
+  fh_volley: 'chest',
+  bh_volley: 'chest',
+  bandeja: 'lob',
+  vibora: 'lob',
+  kick_smash: 'lob',
+};
+
+export function RecordingGuideScene({
+  route,
+}: SceneProps<'RecordingGuide'>): ReactElement {
+  const {t} = useTranslation();
+  const {strokeId} = route.params;
+  const viewModel = useRecordingGuideViewModel(strokeId);
+  return (
+    <Screen
+      header={<HeaderBar title={t(`guide.title.${strokeId}`)} />}
+      footer={
+        <View style={styles.actions}>
+          <SecondaryButton
+            icon="image-multiple-outline"
+            label={t('guide.import')}
+            isLoading={viewModel.isImporting}
+            onPress={viewModel.startImport}
+            style={styles.importButton}
+          />
+          <PrimaryButton
+            icon="record-circle-outline"
+            label={t('guide.record')}
+            isLoading={viewModel.isCheckingQuota}
+            isDisabled={viewModel.isImporting}
+            onPress={viewModel.openCamera}
+            style={styles.recordButton}
+          />
+        </View>
+      }>
+      <ReferencePanel
+        strokeId={strokeId}
+        isMirrored={viewModel.handedness === 'left'}
+      />
+      <PlacementDiagram strokeId={strokeId} handedness={viewModel.handedness} />
+      <TipCard
+        icon="white-balance-sunny"
+        title={t('guide.light.title')}
+        caption={t('guide.light.caption')}
+      />
+      <TipCard
+        icon="tennis-ball"
+        title={t(`guide.feed.${BALL_FEEDS[strokeId]}`)}
+        caption={t('guide.feed.caption')}
+      />
+    </Screen>
+  );
+}

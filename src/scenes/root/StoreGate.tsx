@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {Provider} from 'react-redux';
+
+import {selectSettings, useAppSelector, useAppStoreLoader} from 'data';
+import {useEntitlementRefresh} from 'data/redux/subscription';
+import {SceneNavigator} from 'scenes';
+import {useServices} from 'services/ServicesContext';
+
+import {ErrorBoundary} from './ErrorBoundary';
+import {SaveErrorNotice} from './SaveErrorNotice';
+import {StorageErrorScreen} from './StorageErrorScreen';
+import {UiProviders} from './UiProviders';
+
+/** Renders the scenes once the stored data has loaded, and an error screen if it cannot be read. */
+export function StoreGate(): ReactElement | null {
+  const loader = useAppStoreLoader(useServices());
+  switch (loader.status) {
+    case 'loading':
+      return null;
+    case 'failed':
+      return (
+        <UiProviders languageSetting="system">
+          <StorageErrorScreen
+            cause={loader.cause}
+            onRetry={loader.retry}
+            onResetSettings={loader.resetSettings}
+          />
+        </UiProviders>
+      );
+    case 'ready':
+      return (
+        <Provider store={loader.store}>
+          <LoadedApp />
+        </Provider>
+      );
+  }
+}
+
+function LoadedApp(): ReactElement {
+  const language = useAppSelector(state => selectSettings(state).language);
+  useEntitlementRefresh();
+  return (
+    <UiProviders languageSetting={language}>
+      <ErrorBoundary>
+        <SceneNavigator />
+      </ErrorBoundary>
+      <SaveErrorNotice />
+    </UiProviders>
+  );
+}

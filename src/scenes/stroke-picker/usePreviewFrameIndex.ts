@@ -1,0 +1,38 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+  type DerivedValue,
+} from 'react-native-reanimated';
+
+import {PREVIEW_SHEET_LAYOUT} from 'assets/references';
+
+const {columnCount, rowCount, frameDurationMs} = PREVIEW_SHEET_LAYOUT;
+const FRAME_COUNT = columnCount * rowCount;
+const REPEAT_FOREVER = -1;
+
+/** Returns the sprite sheet cell that all previews show. It loops while the screen is focused. */
+export function usePreviewFrameIndex(): DerivedValue<number> {
+  const framePosition = useSharedValue(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      const timing = {
+        duration: FRAME_COUNT * frameDurationMs,
+        easing: Easing.linear,
+      };
+      framePosition.set(0);
+      framePosition.set(
+        withRepeat(withTiming(FRAME_COUNT, timing), REPEAT_FOREVER),
+      );
+      return () => cancelAnimation(framePosition);
+    }, [framePosition]),
+  );
+
+  return useDerivedValue(() => Math.floor(framePosition.get()) % FRAME_COUNT);
+}
