@@ -74,7 +74,7 @@ export function createFakeFileStore(): FakeFileStore {
     },
     writeText: async (path, text) => writeFile(path, text),
     async removePath(path) {
-      for (const entryPath of [...directories, ...files.keys()]) {
+      for (const entryPath of [...files.keys(), ...directories]) {
         if (entryPath === path || entryPath.startsWith(`${path}/`)) {
           files.delete(entryPath);
           directories.delete(entryPath);

@@ -1,10 +1,8 @@
-import {KEY_PREFIX} from 'redux-persist';
-
 import {saveAnalysis} from 'data/repositories/analysisRepository';
 import {
   FORMAT_VERSION,
-  PERSIST_KEY,
   type PersistedState,
+  STATE_KEY,
 } from 'data/repositories/storedData';
 import type {StrokeRating} from 'features/analysis';
 import type {Analysis} from 'features/history';
@@ -13,7 +11,7 @@ import type {Services} from 'services';
 
 import {buildDoneOutcome} from './builders';
 
-export const STATE_KEY = KEY_PREFIX + PERSIST_KEY;
+export {STATE_KEY};
 
 export type StateOverrides = Partial<Omit<PersistedState, 'settings'>> & {
   settings?: Partial<PersistedState['settings']>;

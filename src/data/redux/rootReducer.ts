@@ -5,7 +5,7 @@ import {pendingAnalysisSlice} from './pendingAnalysis';
 import {quotaSlice} from './quota';
 import {runtimeSlice} from './runtime';
 import {settingsSlice} from './settings';
-import {entitlementReducer} from './subscription';
+import {entitlementReducer} from './subscription/slice';
 
 export const rootReducer = combineReducers({
   entitlement: entitlementReducer,

@@ -9,7 +9,7 @@ import {ratingSchema} from './ratingSchema';
 export const ANALYSES_DIRECTORY = 'analyses';
 const DEFAULT_CLIP_EXTENSION = '.mp4';
 
-export function getAnalysisDirectory(analysisId: string): string {
+function getAnalysisDirectory(analysisId: string): string {
   return `${ANALYSES_DIRECTORY}/${analysisId}`;
 }
 
@@ -43,8 +43,10 @@ export async function writeResultFiles(
   rating: StrokeRating,
   poster: RgbaImage,
 ): Promise<void> {
+  // JSON turns NaN into null, which would make the saved rating unreadable.
+  const json = JSON.stringify(ratingSchema.parse(rating));
   await fileStore.createDirectory(getAnalysisDirectory(analysisId));
-  await fileStore.writeText(getRatingPath(analysisId), JSON.stringify(rating));
+  await fileStore.writeText(getRatingPath(analysisId), json);
   await imageEncoder.writeJpeg(
     poster,
     fileStore.getAbsolutePath(getPosterPath(analysisId)),
@@ -58,6 +60,13 @@ export async function removeResultFiles(
 ): Promise<void> {
   await fileStore.removePath(getRatingPath(analysisId));
   await fileStore.removePath(getPosterPath(analysisId));
+}
+
+export function removeAllFiles(
+  fileStore: FileStore,
+  analysisId: string,
+): Promise<void> {
+  return fileStore.removePath(getAnalysisDirectory(analysisId));
 }
 
 /** Rejects when the file is missing or fails validation. */

@@ -5,11 +5,13 @@
 import type {StrokeRating} from 'features/analysis';
 import type {Analysis} from 'features/history';
 import type {Services} from 'services';
+import type {TemporaryClip} from 'services/clipPicker';
 import type {RgbaImage} from 'services/imageEncoder';
 
 import {
   ANALYSES_DIRECTORY,
-  getAnalysisDirectory,
+  moveClip,
+  removeAllFiles,
   removeResultFiles,
   writeResultFiles,
 } from './analysisFiles';
@@ -18,6 +20,20 @@ import {listRecordIds, removeRecord, writeRecord} from './analysisRecords';
 /** A failed cleanup needs no handling: the next launch repeats it. */
 export function logCleanupError(error: unknown): void {
   console.warn('file cleanup failed', error);
+}
+
+/** Returns the clip's path in private storage. A rejection leaves no file there. */
+export async function saveClip(
+  {fileStore}: Services,
+  analysisId: string,
+  clip: TemporaryClip,
+): Promise<string> {
+  try {
+    return await moveClip(fileStore, analysisId, clip);
+  } catch (error) {
+    await removeAllFiles(fileStore, analysisId).catch(logCleanupError);
+    throw error;
+  }
 }
 
 /** A rejection leaves the clip and no other file of the analysis. */
@@ -43,9 +59,7 @@ export async function removeAnalysis(
   analysisId: string,
 ): Promise<void> {
   await removeRecord(keyValueStorage, analysisId);
-  await fileStore
-    .removePath(getAnalysisDirectory(analysisId))
-    .catch(logCleanupError);
+  await removeAllFiles(fileStore, analysisId).catch(logCleanupError);
 }
 
 /** Removes each analysis directory that has no record and is not `pendingId`'s. */
@@ -56,7 +70,7 @@ export async function removeOrphanedFiles(
   const recordIds = new Set(await listRecordIds(keyValueStorage));
   for (const analysisId of await fileStore.listDirectory(ANALYSES_DIRECTORY)) {
     if (analysisId !== pendingId && !recordIds.has(analysisId)) {
-      await fileStore.removePath(getAnalysisDirectory(analysisId));
+      await removeAllFiles(fileStore, analysisId);
     }
   }
 }

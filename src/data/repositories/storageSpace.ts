@@ -11,12 +11,8 @@ export function isClipTooLarge(clip: TemporaryClip): boolean {
   return clip.sizeBytes > MAX_CLIP_MEGABYTES * BYTES_PER_MEGABYTE;
 }
 
-/** Returns whether too little space would be left after writing `requiredBytes`. */
-export async function isStorageFull(
-  fileStore: FileStore,
-  requiredBytes = 0,
-): Promise<boolean> {
+export async function isStorageFull(fileStore: FileStore): Promise<boolean> {
   // Unknown free space blocks nothing: a write that does not fit fails by itself.
   const freeBytes = await fileStore.getFreeBytes().catch(() => Infinity);
-  return freeBytes - requiredBytes < MIN_FREE_BYTES;
+  return freeBytes < MIN_FREE_BYTES;
 }

@@ -1,4 +1,4 @@
-import {getStoredState} from 'redux-persist';
+import {KEY_PREFIX} from 'redux-persist';
 import {z} from 'zod';
 
 import {HANDEDNESSES} from 'features/strokes';
@@ -11,6 +11,7 @@ import {pendingAnalysisSchema} from './recordSchemas';
 /** Covers the persisted state, the records and the files. */
 export const FORMAT_VERSION = 1;
 export const PERSIST_KEY = 'root';
+export const STATE_KEY = KEY_PREFIX + PERSIST_KEY;
 
 const versionSchema = z.object({_persist: z.object({version: z.int()})});
 
@@ -66,10 +67,11 @@ export function classifyReadError(error: unknown): ReadFailure {
 async function readPersistedState(
   storage: KeyValueStorage,
 ): Promise<PersistedState | null> {
-  const state = await getStoredState({key: PERSIST_KEY, storage});
-  if (!state) {
+  const json = await storage.getItem(STATE_KEY);
+  if (json === null) {
     return null;
   }
+  const state = parseSlices(json);
   const {version} = versionSchema.parse(state)._persist;
   if (version > FORMAT_VERSION) {
     throw new NewerVersionError(
@@ -77,4 +79,12 @@ async function readPersistedState(
     );
   }
   return persistedStateSchema.parse(state);
+}
+
+/** redux-persist serialises each slice, then the object that holds them. */
+function parseSlices(json: string): Record<string, unknown> {
+  const slices = z.record(z.string(), z.string()).parse(JSON.parse(json));
+  return Object.fromEntries(
+    Object.entries(slices).map(([name, slice]) => [name, JSON.parse(slice)]),
+  );
 }

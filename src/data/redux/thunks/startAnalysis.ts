@@ -1,10 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
 
-import {moveClip} from 'data/repositories/analysisFiles';
-import {
-  logCleanupError,
-  removeAnalysis,
-} from 'data/repositories/analysisRepository';
+import {logCleanupError, saveClip} from 'data/repositories/analysisRepository';
 import {isClipTooLarge, isStorageFull} from 'data/repositories/storageSpace';
 import type {AnalysisInput} from 'features/history';
 import type {StrokeId} from 'features/strokes';
@@ -87,9 +83,9 @@ function guardStart(startThunk: StartThunk): StartThunk {
     dispatch(updateRuntime({isStartingAnalysis: true}));
     try {
       return await dispatch(startThunk);
-    } catch (error) {
-      console.warn('analysis failed to start', error);
-      return {status: 'failed'};
+    } catch {
+      const isFull = await isStorageFull(fileStore);
+      return {status: isFull ? 'storage_full' : 'failed'};
     } finally {
       await fileStore.clearTemporaryFiles().catch(logCleanupError);
       dispatch(updateRuntime({isStartingAnalysis: false}));
@@ -98,22 +94,15 @@ function guardStart(startThunk: StartThunk): StartThunk {
 }
 
 function startOwnAnalysis(strokeId: StrokeId, clip: TemporaryClip): StartThunk {
-  return async (dispatch, getState, services) => {
+  return async (dispatch, getState, context) => {
     if (isClipTooLarge(clip)) {
       return {status: 'too_large'};
     }
-    const {analysisQueue, fileStore} = services;
     const id = nanoid();
-    let videoPath: string;
-    try {
-      videoPath = await analysisQueue.enqueueTask(() =>
-        moveClip(fileStore, id, clip),
-      );
-    } catch {
-      await removeAnalysis(services, id).catch(logCleanupError);
-      const isFull = await isStorageFull(fileStore, clip.sizeBytes);
-      return {status: isFull ? 'storage_full' : 'failed'};
-    }
+    // Queued, so that the launch cleanup cannot take the clip for an orphan.
+    const videoPath = await context.analysisQueue.enqueueTask(() =>
+      saveClip(context, id, clip),
+    );
     const {handedness} = getState().settings;
     return dispatch(
       startAnalysis({id, strokeId, source: 'own', videoPath, handedness}),

@@ -1,0 +1,239 @@
+import {
+  type AppStore,
+  retryAnalysis,
+  selectAnalysis,
+  selectAnalysisProgress,
+  selectFreeOwnUsed,
+  selectHistoryEntry,
+  selectPendingAnalysis,
+  selectSettings,
+  startReferenceAnalysis,
+} from 'data';
+import {analyzeClip} from 'features/analysis/analyzeClip';
+
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../../../dev/fakeServices';
+import {
+  flushPromises,
+  runOwnAnalysis,
+  runUntilAborted,
+  startOwnAnalysis,
+} from '../../../../dev/testing/analysisRuns';
+import {buildDoneOutcome} from '../../../../dev/testing/builders';
+import {
+  loadAppStore,
+  waitUntilIdle,
+} from '../../../../dev/testing/loadAppStore';
+import {purchasePlan} from '../subscription';
+import {handleAppStateChange} from './runAnalysis';
+
+jest.mock('features/analysis/analyzeClip');
+const analyzeClipMock = jest.mocked(analyzeClip);
+
+const NO_RACKET = {status: 'failed', failureReason: 'no_racket'} as const;
+const UNREADABLE = {status: 'failed', failureReason: 'unreadable'} as const;
+
+let services: FakeServices;
+let store: AppStore;
+
+beforeEach(async () => {
+  analyzeClipMock.mockReset().mockResolvedValue(buildDoneOutcome({score: 62}));
+  services = createFakeServices();
+  store = await loadAppStore(services);
+});
+
+const getFailure = () => selectPendingAnalysis(store.getState())?.failure;
+const getFreeOwnUsed = () => selectFreeOwnUsed(store.getState());
+const getScore = (id: string) => selectAnalysis(store.getState(), id)?.score;
+
+it('reports +7 and a new best for scores of 55 and then 62', async () => {
+  analyzeClipMock.mockResolvedValueOnce(buildDoneOutcome({score: 55}));
+  await runOwnAnalysis(store);
+
+  const analysisId = await runOwnAnalysis(store);
+
+  const entry = selectHistoryEntry(store.getState(), analysisId);
+  expect(entry).toMatchObject({delta: 7, isPersonalBest: true});
+});
+
+it('publishes the progress of the pipeline', async () => {
+  const progress = {
+    stage: 'tracking',
+    processedFrameCount: 81,
+    totalFrameCount: 135,
+    pictureSize: {width: 1080, height: 1920},
+    frame: null,
+  } as const;
+  analyzeClipMock.mockImplementation(runUntilAborted);
+  await startOwnAnalysis(store);
+
+  analyzeClipMock.mock.lastCall?.[0].onProgress?.(progress);
+
+  expect(selectAnalysisProgress(store.getState())).toEqual(progress);
+});
+
+describe('quota', () => {
+  it('counts each finished own analysis, up to 2', async () => {
+    await store.dispatch(purchasePlan('yearly'));
+    const counts = [];
+
+    for (let index = 0; index < 3; index++) {
+      await runOwnAnalysis(store);
+      counts.push(getFreeOwnUsed());
+    }
+
+    expect(counts).toEqual([1, 2, 2]);
+  });
+
+  it('does not count a reference analysis', async () => {
+    await store.dispatch(startReferenceAnalysis('forehand'));
+    await waitUntilIdle(store);
+
+    expect(store.getState().history.analyses).toHaveLength(1);
+    expect(getFreeOwnUsed()).toBe(0);
+  });
+
+  it('does not count a failed analysis', async () => {
+    analyzeClipMock.mockResolvedValue(NO_RACKET);
+
+    await runOwnAnalysis(store);
+
+    expect(getFailure()).toBe('no_racket');
+    expect(getFreeOwnUsed()).toBe(0);
+  });
+});
+
+describe('failures', () => {
+  it('retries with the other racket arm and saves it as the setting', async () => {
+    analyzeClipMock.mockResolvedValueOnce(NO_RACKET);
+    await runOwnAnalysis(store);
+
+    store.dispatch(retryAnalysis('left'));
+    await waitUntilIdle(store);
+
+    expect(analyzeClipMock.mock.lastCall?.[0].handedness).toBe('left');
+    expect(selectSettings(store.getState()).handedness).toBe('left');
+  });
+
+  it('fails with unexpected_error when the pipeline rejects', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    analyzeClipMock.mockRejectedValue(new Error('inference failed'));
+
+    await runOwnAnalysis(store);
+
+    expect(getFailure()).toBe('unexpected_error');
+  });
+
+  it('keeps only the clip when storage runs out during the save', async () => {
+    analyzeClipMock.mockImplementation(async () => {
+      services.fileStore.setFreeBytes(0);
+      return buildDoneOutcome();
+    });
+
+    const analysisId = await runOwnAnalysis(store);
+
+    const paths = [...services.fileStore.files.keys()];
+    expect(getFailure()).toBe('storage_full');
+    expect(paths).toEqual([`analyses/${analysisId}/clip.mp4`]);
+  });
+
+  it('finishes on retry after the record write was rejected', async () => {
+    const setItem = jest.spyOn(services.keyValueStorage, 'setItem');
+    setItem.mockRejectedValue(new Error('EIO'));
+    const analysisId = await runOwnAnalysis(store);
+    expect(getFailure()).toBe('save_failed');
+    setItem.mockRestore();
+
+    store.dispatch(retryAnalysis());
+    await waitUntilIdle(store);
+
+    expect(getScore(analysisId)).toBe(62);
+    expect(getFreeOwnUsed()).toBe(1);
+  });
+
+  it('refuses to save a rating that could not be read back', async () => {
+    analyzeClipMock.mockResolvedValue(buildDoneOutcome({contactTimeMs: NaN}));
+
+    await runOwnAnalysis(store);
+
+    expect(getFailure()).toBe('save_failed');
+  });
+});
+
+describe('backgrounding', () => {
+  async function enterBackground() {
+    store.dispatch(handleAppStateChange('background'));
+    await waitUntilIdle(store);
+  }
+
+  async function enterForeground() {
+    store.dispatch(handleAppStateChange('active'));
+    await flushPromises();
+  }
+
+  it('resumes the analysis on return', async () => {
+    analyzeClipMock.mockImplementationOnce(runUntilAborted);
+    const analysisId = await startOwnAnalysis(store);
+
+    await enterBackground();
+    await enterForeground();
+
+    expect(getScore(analysisId)).toBe(62);
+  });
+
+  it('fails at no cost after the second interruption', async () => {
+    analyzeClipMock.mockImplementation(runUntilAborted);
+    await startOwnAnalysis(store);
+
+    await enterBackground();
+    await enterForeground();
+    await enterBackground();
+    await enterForeground();
+
+    expect(getFailure()).toBe('interrupted');
+    expect(getFreeOwnUsed()).toBe(0);
+  });
+
+  it('keeps running while the app is only inactive', async () => {
+    analyzeClipMock.mockImplementation(runUntilAborted);
+    await startOwnAnalysis(store);
+
+    store.dispatch(handleAppStateChange('inactive'));
+    await enterForeground();
+
+    expect(analyzeClipMock).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['inactive', 'background'] as const)(
+    'treats a decoder error in app state %s as an interruption',
+    async appState => {
+      analyzeClipMock.mockImplementationOnce(async () => {
+        store.dispatch(handleAppStateChange(appState));
+        return UNREADABLE;
+      });
+      const analysisId = await runOwnAnalysis(store);
+
+      await enterForeground();
+
+      expect(getScore(analysisId)).toBe(62);
+    },
+  );
+
+  it('reports a decoder error in the foreground as unreadable', async () => {
+    analyzeClipMock.mockResolvedValue(UNREADABLE);
+
+    await runOwnAnalysis(store);
+
+    expect(getFailure()).toBe('unreadable');
+  });
+
+  it('spends no attempt on an import that ends in the background', async () => {
+    await enterBackground();
+
+    await runOwnAnalysis(store);
+
+    expect(selectPendingAnalysis(store.getState())?.attemptCount).toBe(0);
+  });
+});
