@@ -15,7 +15,8 @@ export const clipPicker: ClipPicker = {
       return null;
     }
     const {uri, fileSize} = response.assets?.[0] ?? {};
-    if (uri === undefined || fileSize === undefined) {
+    // iOS returns its temporary directory when a download from iCloud fails.
+    if (uri === undefined || uri.endsWith('/') || fileSize === undefined) {
       throw new Error(
         `launchImageLibrary returned no file: ${JSON.stringify(response)}`,
       );
