@@ -12,7 +12,7 @@ import {
   type BodyVariant,
 } from '../body/bodyVariants';
 import type {BodyShape} from '../body/types';
-import {READY_POSE, type Pose, type WristAngles} from '../rig/pose';
+import {READY_POSE, type Pose} from '../rig/pose';
 import {Rig} from '../rig/Rig';
 import {DeformableMesh} from './DeformableMesh';
 import {
@@ -46,7 +46,7 @@ export interface Player {
   materials: PlayerMaterials;
   rig: Rig;
   /** Like `Rig.setPose`, and also moves the meshes and the racket. */
-  setPose(pose: Pose, wristAngles?: WristAngles): void;
+  setPose(pose: Pose): void;
 }
 
 function paintShoeTexture(): Texture {
@@ -151,8 +151,8 @@ export async function loadPlayer(bodyId: BodyId): Promise<Player> {
   const racketMount = new Group();
   const group = new Group().add(racketMount, ...parts.map(part => part.mesh));
 
-  function setPose(pose: Pose, wristAngles?: WristAngles): void {
-    rig.setPose(pose, wristAngles);
+  function setPose(pose: Pose): void {
+    rig.setPose(pose);
     const skinMatrices = rig.skeleton.computeSkinMatrices();
     parts.forEach(part => part.applySkinMatrices(skinMatrices));
     rig.grip.getWorldPosition(racketMount.position);

@@ -3,10 +3,9 @@ import type {RestBone} from '../body/types';
 import {poseFreeArm, poseRacketArm} from './arms';
 import {attachGrip} from './hands';
 import {poseLegs} from './legs';
-import type {Pose, WristAngles} from './pose';
+import type {Pose} from './pose';
 import {createBodyRotation} from './rotations';
 import {Skeleton} from './Skeleton';
-import {measureWristAngles} from './wrist';
 
 /** Distances along the shaft from the palm. */
 export const RACKET_TIP_METERS = 0.395;
@@ -47,11 +46,7 @@ export class Rig {
     this.grip = attachGrip(this.skeleton);
   }
 
-  /**
-   * `wristAngles`, when given, replaces `pose.racket`.
-   * Returns the resulting angles of the racket wrist.
-   */
-  setPose(pose: Pose, wristAngles?: WristAngles): WristAngles {
+  setPose(pose: Pose): void {
     const {skeleton, grip} = this;
     const hips = createBodyRotation(pose.hips.turn, pose.hips.lean);
     const chest = createBodyRotation(
@@ -68,9 +63,8 @@ export class Rig {
       chest.clone().rotateTowards(gaze, MAX_NECK_RADIANS),
     );
     poseLegs(skeleton, pose);
-    const racketArm = poseRacketArm(skeleton, grip, pose, wristAngles);
+    poseRacketArm(skeleton, pose);
     poseFreeArm(skeleton, grip, pose);
-    return measureWristAngles(skeleton, racketArm);
   }
 
   /** Returns world positions in metres. */

@@ -1,7 +1,7 @@
 import {MathUtils, Quaternion, Vector3, type Object3D} from 'three';
 import {flexFreeHand, getHandAxes} from './hands';
 import {solveLimb, type Limb, type LimbSolution} from './limb';
-import type {Pose, WristAngles} from './pose';
+import type {Pose} from './pose';
 import {
   alignAxes,
   createAxisRotation,
@@ -9,7 +9,7 @@ import {
   createDirection,
 } from './rotations';
 import {RIGHTWARD_SIGN, type Side, type Skeleton} from './Skeleton';
-import {aimRacket, bendWrist, measurePronationDegrees} from './wrist';
+import {bendWrist, measurePronationDegrees} from './wrist';
 
 const MAX_ELBOW_DEGREES = 178;
 const CLAVICLE_LIFT_DEGREES = 15;
@@ -103,22 +103,12 @@ function poseForearm(
   skeleton.setRotation(`wrist.${side}`, hand);
 }
 
-/** `wristAngles`, when given, replaces `pose.racket`. */
-export function poseRacketArm(
-  skeleton: Skeleton,
-  grip: Object3D,
-  pose: Pose,
-  wristAngles?: WristAngles,
-): LimbSolution {
+export function poseRacketArm(skeleton: Skeleton, pose: Pose): void {
   const limb = getArmLimb(skeleton, 'R');
   const {elbow, wrist} = computeArmOffsets(limb, pose, 'R');
   const arm = solveLimb(limb, wrist, elbow);
-  const hand = wristAngles
-    ? bendWrist(skeleton, arm, wristAngles)
-    : aimRacket(grip, arm, pose);
   poseShoulder(skeleton, 'R', arm);
-  poseForearm(skeleton, 'R', arm, hand);
-  return arm;
+  poseForearm(skeleton, 'R', arm, bendWrist(skeleton, arm, pose.wrist));
 }
 
 /** The racket arm must be posed first. */

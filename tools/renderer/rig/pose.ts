@@ -19,11 +19,7 @@ export interface Posture {
   chest: {turn: number; lean: number; tilt: number};
   gaze: {turn: number; elevation: number};
   racketArm: ArmAngles;
-  /**
-   * The shaft's direction, measured like the upper arm's. `roll` turns the face
-   * about the shaft: 0 keeps the wrist flat, a positive value extends it.
-   */
-  racket: {azimuth: number; elevation: number; roll: number};
+  wrist: WristAngles;
   freeArm: ArmAngles;
   /** 1 puts the free hand on the racket's throat, 0 leaves it to `freeArm`. */
   freeHand: {throatHold: number};
@@ -54,7 +50,7 @@ export interface FootPosition {
   liftMeters: number;
 }
 
-/** Degrees from the handshake position. Positive `deviation` is radial. */
+/** The racket wrist; 0 is the handshake position. Positive `deviation` is radial. */
 export interface WristAngles {
   pronation: number;
   extension: number;
@@ -63,11 +59,11 @@ export interface WristAngles {
 
 export const READY_POSTURE: Posture = {
   pelvis: {rightMeters: 0, forwardMeters: -0.05, jumpMeters: 0},
-  hips: {turn: 0, lean: 16, knee: 146},
+  hips: {turn: 0, lean: 18, knee: 141},
   chest: {turn: 0, lean: 15, tilt: 0},
   gaze: {turn: 0, elevation: 0},
   racketArm: {azimuth: 42, elevation: -64, twist: 10, elbow: 92},
-  racket: {azimuth: -34, elevation: 36, roll: 15},
+  wrist: {pronation: -8, extension: 10, deviation: -12},
   freeArm: {azimuth: 40, elevation: -60, twist: 30, elbow: 95},
   freeHand: {throatHold: 1},
   feet: {rightTurn: 12, rightHeel: 5, leftTurn: -12, leftHeel: 5},

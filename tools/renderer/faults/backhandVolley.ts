@@ -1,0 +1,1 @@
+export const BACKHAND_VOLLEY_FAULTS = {};

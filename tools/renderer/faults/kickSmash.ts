@@ -1,0 +1,1 @@
+export const KICK_SMASH_FAULTS = {};

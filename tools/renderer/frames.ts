@@ -1,0 +1,30 @@
+import path from 'node:path';
+import {openRenderPage, type RenderPage} from './renderPage';
+import type {Shot} from './shot';
+
+/** Runs `task` with a page that `renderFrames` accepts, then closes the page. */
+export async function runWithRenderPage(
+  task: (page: RenderPage) => Promise<void>,
+): Promise<void> {
+  const page = await openRenderPage(
+    path.join(import.meta.dirname, 'page/main.ts'),
+  );
+  try {
+    await task(page);
+  } finally {
+    await page.close();
+  }
+}
+
+/** Returns one RGBA buffer of `shot.size` for each time. */
+export async function renderFrames(
+  page: RenderPage,
+  shot: Shot,
+  timesSeconds: number[],
+): Promise<Buffer[]> {
+  const frames: Buffer[] = [];
+  await page.callFunction('renderFrames', {shot, timesSeconds}, frame => {
+    frames.push(frame);
+  });
+  return frames;
+}
