@@ -140,5 +140,10 @@ export type AnalysisOutcome =
       /** The contact frame inside `computePosterBounds(rating)`. */
       poster: RgbaImage;
     }
-  | {status: 'failed'; failureReason: FailureReason}
+  | {
+      status: 'failed';
+      failureReason: FailureReason;
+      /** The measured cause, for developers. */
+      detail?: string;
+    }
   | {status: 'cancelled'};
