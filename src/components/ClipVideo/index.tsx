@@ -1,7 +1,6 @@
 import {useMemo, type ReactElement, type Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import Video, {
-  ViewType,
   type ReactVideoProps,
   type ReactVideoSource,
   type VideoRef,
@@ -29,8 +28,6 @@ export function ClipVideo({uri, ...videoProps}: Props): ReactElement {
       allowsExternalPlayback={false}
       preventsDisplaySleepDuringVideoPlayback={false}
       resizeMode="cover"
-      // Android cannot crop or mirror its default SurfaceView.
-      viewType={ViewType.TEXTURE}
       style={StyleSheet.absoluteFill}
       {...videoProps}
     />

@@ -5,10 +5,9 @@ import {SwingPoster, type SwingPosterProps} from 'components/SwingPoster';
 import {SwingVideo} from 'components/SwingVideo';
 import type {StrokeRating} from 'features/analysis';
 import {computeCropBounds, createFixedFraming} from 'features/framing';
+import {LOOP_MARGIN_MS} from 'features/history';
 import {sliceFrames} from 'features/playback';
 import {layout} from 'theme';
-
-const LOOP_RADIUS_MS = 600;
 
 interface Props extends SwingPosterProps {
   videoUri: VideoUri | null;
@@ -45,8 +44,8 @@ function LoopingVideo({
     const {contactTimeMs, pictureSize} = rating;
     const frames = sliceFrames(
       rating.frames,
-      contactTimeMs - LOOP_RADIUS_MS,
-      contactTimeMs + LOOP_RADIUS_MS,
+      contactTimeMs - LOOP_MARGIN_MS,
+      contactTimeMs + LOOP_MARGIN_MS,
     );
     const bounds = computeCropBounds(frames, pictureSize);
     return {

@@ -25,3 +25,28 @@ export function isOnTarget(measurement: Measurement): boolean {
 export function isHeightMeasurement({metric}: Measurement): boolean {
   return metric === 'contact_height_ratio';
 }
+
+/** Returns the measurements that have a critical mark, in time order. */
+export function findFaults(rating: StrokeRating): Measurement[] {
+  return [...rating.marks]
+    .sort((first, second) => first.frameIndex - second.frameIndex)
+    .flatMap(({criterionId}) => findMeasurement(rating, criterionId) ?? []);
+}
+
+/**
+ * Returns the measurement to explain on a frame: `preferredId` if it was taken
+ * there, otherwise the one with the lowest sub-score. Only key frames have one.
+ */
+export function findFrameMeasurement(
+  {measurements, keyFrameIndexes}: StrokeRating,
+  frameIndex: number,
+  preferredId: CriterionId,
+): Measurement | undefined {
+  const candidates = measurements
+    .filter(({phase}) => keyFrameIndexes[phase] === frameIndex)
+    .sort(
+      (first, second) =>
+        first.subScore - second.subScore || second.weight - first.weight,
+    );
+  return candidates.find(({id}) => id === preferredId) ?? candidates[0];
+}

@@ -85,3 +85,12 @@ export function projectKeypoint({x, y}: Point, layout: PictureLayout): Point {
     y: layout.y + y * layout.height,
   };
 }
+
+export function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.width <= outer.x + outer.width &&
+    inner.y + inner.height <= outer.y + outer.height
+  );
+}

@@ -26,10 +26,11 @@ const MAX_COVER_ZOOM = 1.15;
 export function computeCropBounds(
   frames: FrameKeypoints[],
   pictureSize: Size,
+  marginFraction = MARGIN_FRACTION,
 ): Bounds {
   const {x, y, width, height} = computePlayerBounds(frames);
   const marginPixels =
-    MARGIN_FRACTION *
+    marginFraction *
     Math.max(width * pictureSize.width, height * pictureSize.height);
   const marginX = marginPixels / pictureSize.width;
   const marginY = marginPixels / pictureSize.height;

@@ -3,7 +3,7 @@ import type {StrokeRating} from 'features/analysis';
 import type {Analysis, AnalysisInput} from './types';
 
 /** The loop covers this long before and after contact. */
-const LOOP_MARGIN_MS = 600;
+export const LOOP_MARGIN_MS = 600;
 
 export function createAnalysis(
   input: AnalysisInput,

@@ -1,1 +1,20 @@
-export const result = {};
+export const result = {
+  scale: 'von 100',
+  scoreLabel: 'Score {{score}} von 100',
+  newBest: 'Neuer Rekord',
+  upFrom: 'vorher {{score}}',
+  downFrom: 'vorher {{score}}',
+  unchanged: 'wie vorher',
+  firstScore: 'Erster Score',
+  firstScoreCaption: 'Dein Startpunkt',
+  referenceCaption: 'Zählt nicht zu deinem Trend',
+  frameLabel: 'Bild der Phase {{phase}}, markiert: {{metric}}',
+  change: 'Ändern',
+  fineTune: 'Feinschliff',
+  works: 'Klappt',
+  ownValue: 'Du: {{value}}',
+  target: 'Ziel: {{target}}',
+  reviewFrames: 'Bild für Bild',
+  compare: 'Mit Referenz vergleichen',
+  deleteAnalysis: 'Analyse löschen',
+};

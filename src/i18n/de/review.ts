@@ -1,1 +1,39 @@
-export const review = {};
+export const review = {
+  title: 'Bild für Bild',
+  phaseLabel: 'Schlagphase',
+  phase: {
+    preparation: 'Ausholen',
+    contact: 'Treffpunkt',
+    follow_through: 'Ausschwung',
+  },
+  frameCounter: 'Bild {{number}} / {{total}}',
+  faultCounter: '{{number}} von {{total}}',
+  markerLabel: 'Kritische Stelle {{number}} von {{total}}, {{phase}}',
+  offTarget: '{{metric}}: {{value}}. Ziel: {{target}}.',
+  onTarget: '{{metric}}: {{value}}. Passt.',
+  hint: {
+    faults_one: '1 kritische Stelle',
+    faults_other: '{{count}} kritische Stellen',
+    noFaults: 'Keine kritischen Stellen',
+    tapMarker: 'Tipp auf eine rote Markierung.',
+    tapPhase: 'Tipp auf eine Phase für ihren Messwert.',
+  },
+  scrubber: 'Bild',
+  previousFrame: 'Vorheriges Bild',
+  nextFrame: 'Nächstes Bild',
+  play: 'Abspielen',
+  pause: 'Anhalten',
+  rateLabel: 'Wiedergabetempo {{rate}}',
+  slow: 'Zeitlupe',
+  normal: 'Normal',
+  split: 'Geteilt',
+  splitLabel: 'Geteilte Ansicht',
+  ownPane: 'Du',
+  analysedPane: 'Diese Analyse',
+  clipUnavailable: 'Clip nicht verfügbar',
+  framesUnavailable: {
+    title: 'Bilder nicht verfügbar',
+    message:
+      'Die Bewegungsdaten dieser Analyse lassen sich nicht lesen. Score und Tipps bleiben gespeichert.',
+  },
+};

@@ -1,1 +1,20 @@
-export const result = {};
+export const result = {
+  scale: 'of 100',
+  scoreLabel: 'Score {{score}} of 100',
+  newBest: 'New best',
+  upFrom: 'up from {{score}}',
+  downFrom: 'down from {{score}}',
+  unchanged: 'same as before',
+  firstScore: 'First score',
+  firstScoreCaption: 'Your starting point',
+  referenceCaption: 'Not part of your trend',
+  frameLabel: '{{phase}} frame, marked: {{metric}}',
+  change: 'Change',
+  fineTune: 'Fine-tune',
+  works: 'Works',
+  ownValue: 'You: {{value}}',
+  target: 'Target: {{target}}',
+  reviewFrames: 'Review frames',
+  compare: 'Compare with reference',
+  deleteAnalysis: 'Delete analysis',
+};

@@ -1,1 +1,39 @@
-export const review = {};
+export const review = {
+  title: 'Review frames',
+  phaseLabel: 'Phase of the stroke',
+  phase: {
+    preparation: 'Preparation',
+    contact: 'Contact',
+    follow_through: 'Follow-through',
+  },
+  frameCounter: 'Frame {{number}} / {{total}}',
+  faultCounter: '{{number}} of {{total}}',
+  markerLabel: 'Critical point {{number}} of {{total}}, {{phase}}',
+  offTarget: '{{metric}}: {{value}}. Aim for {{target}}.',
+  onTarget: '{{metric}}: {{value}}. On target.',
+  hint: {
+    faults_one: '1 critical point',
+    faults_other: '{{count}} critical points',
+    noFaults: 'No critical points',
+    tapMarker: 'Tap a red marker to see what to change.',
+    tapPhase: 'Tap a phase to see what we measured.',
+  },
+  scrubber: 'Frame',
+  previousFrame: 'Previous frame',
+  nextFrame: 'Next frame',
+  play: 'Play',
+  pause: 'Pause',
+  rateLabel: 'Playback speed {{rate}}',
+  slow: 'Slow',
+  normal: 'Normal',
+  split: 'Split',
+  splitLabel: 'Split view',
+  ownPane: 'You',
+  analysedPane: 'This analysis',
+  clipUnavailable: 'Clip unavailable',
+  framesUnavailable: {
+    title: 'Frames unavailable',
+    message:
+      'We couldn’t read the tracking for this analysis. Its score and feedback are still saved.',
+  },
+};

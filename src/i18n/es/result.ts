@@ -1,1 +1,20 @@
-export const result = {};
+export const result = {
+  scale: 'de 100',
+  scoreLabel: 'Nota {{score}} de 100',
+  newBest: 'Nuevo récord',
+  upFrom: 'subes desde {{score}}',
+  downFrom: 'bajas desde {{score}}',
+  unchanged: 'igual que antes',
+  firstScore: 'Primera nota',
+  firstScoreCaption: 'Tu punto de partida',
+  referenceCaption: 'No cuenta para tu evolución',
+  frameLabel: 'Fotograma de {{phase}}, marcado: {{metric}}',
+  change: 'Cambia',
+  fineTune: 'Afina',
+  works: 'Funciona',
+  ownValue: 'Tú: {{value}}',
+  target: 'Objetivo: {{target}}',
+  reviewFrames: 'Ver fotogramas',
+  compare: 'Comparar con referencia',
+  deleteAnalysis: 'Eliminar análisis',
+};

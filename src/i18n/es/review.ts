@@ -1,1 +1,39 @@
-export const review = {};
+export const review = {
+  title: 'Ver fotogramas',
+  phaseLabel: 'Fase del golpe',
+  phase: {
+    preparation: 'Armado',
+    contact: 'Impacto',
+    follow_through: 'Terminación',
+  },
+  frameCounter: 'Fotograma {{number}} / {{total}}',
+  faultCounter: '{{number}} de {{total}}',
+  markerLabel: 'Punto crítico {{number}} de {{total}}, {{phase}}',
+  offTarget: '{{metric}}: {{value}}. Objetivo: {{target}}.',
+  onTarget: '{{metric}}: {{value}}. En el objetivo.',
+  hint: {
+    faults_one: '1 punto crítico',
+    faults_other: '{{count}} puntos críticos',
+    noFaults: 'Sin puntos críticos',
+    tapMarker: 'Toca una marca roja para ver qué cambiar.',
+    tapPhase: 'Toca una fase para ver su medición.',
+  },
+  scrubber: 'Fotograma',
+  previousFrame: 'Fotograma anterior',
+  nextFrame: 'Fotograma siguiente',
+  play: 'Reproducir',
+  pause: 'Pausar',
+  rateLabel: 'Velocidad {{rate}}',
+  slow: 'Lento',
+  normal: 'Normal',
+  split: 'Dividir',
+  splitLabel: 'Dividir la vista',
+  ownPane: 'Tú',
+  analysedPane: 'Este análisis',
+  clipUnavailable: 'Vídeo no disponible',
+  framesUnavailable: {
+    title: 'Fotogramas no disponibles',
+    message:
+      'No hemos podido leer el seguimiento de este análisis. La nota y los consejos siguen guardados.',
+  },
+};

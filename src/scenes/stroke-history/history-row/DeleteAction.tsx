@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {layout} from 'theme';
+
+import {styles} from './styles';
+
+/** Small enough to hide behind the closed row, where screen readers still reach it. */
+const CLOSED_SCALE = 0.7;
+
+interface Props {
+  label: string;
+  /** 0 while the row is closed, 1 when it is open. */
+  swipeProgress: SharedValue<number>;
+  onPress(): void;
+}
+
+export function DeleteAction({
+  label,
+  swipeProgress,
+  onPress,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const revealStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        scale: interpolate(
+          swipeProgress.get(),
+          [0, 1],
+          [CLOSED_SCALE, 1],
+          'clamp',
+        ),
+      },
+    ],
+  }));
+  return (
+    <Animated.View style={[styles.actionContainer, revealStyle]}>
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={[layout.center, styles.deleteAction]}>
+        <Icon name="trash-can-outline" size={24} />
+        <Text variant="chipLabel" maxFontSizeMultiplier={1.4}>
+          {t('common.delete')}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
