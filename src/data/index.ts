@@ -1,4 +1,5 @@
 export * from './hooks/analysisMedia';
+export * from './hooks/useAppStateListener';
 export * from './hooks/useAppStoreLoader';
 export type {Resource} from './hooks/useResource';
 export {selectUnreadableAnalysisCount} from './redux/history';

@@ -1,9 +1,8 @@
 import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
 
 import {createAppStore} from 'data/redux/store';
+import {handleAppStateChange} from 'data/redux/thunks/handleAppStateChange';
 import {recoverAtLaunch} from 'data/redux/thunks/recoverAtLaunch';
-import {handleAppStateChange} from 'data/redux/thunks/runAnalysis';
 import type {AppStore} from 'data/redux/types';
 import {
   classifyReadError,
@@ -12,6 +11,8 @@ import {
   readStoredData,
 } from 'data/repositories/storedData';
 import type {Services} from 'services';
+
+import {useAppStateListener} from './useAppStateListener';
 
 const READ_TIMEOUT_MS = 10_000;
 
@@ -60,7 +61,11 @@ export function useAppStoreLoader(services: Services): AppStoreLoader {
     };
   }, [request, services]);
 
-  useAppStateListener(state.status === 'ready' ? state.store : null);
+  useAppStateListener(appState => {
+    if (state.status === 'ready') {
+      state.store.dispatch(handleAppStateChange(appState));
+    }
+  });
 
   function restartLoad(readData: typeof readStoredData): void {
     setState({status: 'loading'});
@@ -71,13 +76,4 @@ export function useAppStoreLoader(services: Services): AppStoreLoader {
     retry: () => restartLoad(readStoredData),
     resetSettings: () => restartLoad(readRecordsOnly),
   };
-}
-
-function useAppStateListener(store: AppStore | null): void {
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', status =>
-      store?.dispatch(handleAppStateChange(status)),
-    );
-    return () => subscription.remove();
-  }, [store]);
 }

@@ -10,6 +10,7 @@ import {
   updateSettings,
 } from 'data';
 import {listRecordIds} from 'data/repositories/analysisRecords';
+import {readStoredData} from 'data/repositories/storedData';
 import {analyzeClip} from 'features/analysis/analyzeClip';
 
 import {
@@ -69,6 +70,24 @@ describe('discardAnalysis', () => {
     expect(await listStoredEntries()).toEqual([]);
     const relaunchedStore = await loadAppStore(services);
     expect(relaunchedStore.getState().pendingAnalysis).toBeNull();
+  });
+
+  it('stores the discard of a failed analysis before it removes the clip', async () => {
+    analyzeClipMock.mockResolvedValue({
+      status: 'failed',
+      failureReason: 'too_dark',
+    });
+    const analysisId = await runOwnAnalysis(store);
+    let stateAtRemoval;
+    jest
+      .spyOn(services.fileStore, 'removePath')
+      .mockImplementation(async () => {
+        stateAtRemoval = (await readStoredData(services.keyValueStorage)).state;
+      });
+
+    await store.dispatch(discardAnalysis(analysisId));
+
+    expect(stateAtRemoval).toMatchObject({pendingAnalysis: null});
   });
 
   it('neither keeps nor counts an analysis that is cancelled during its save', async () => {

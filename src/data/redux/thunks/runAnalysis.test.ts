@@ -16,7 +16,6 @@ import {
   type FakeServices,
 } from '../../../../dev/fakeServices';
 import {
-  flushPromises,
   runOwnAnalysis,
   runUntilAborted,
   startOwnAnalysis,
@@ -27,13 +26,11 @@ import {
   waitUntilIdle,
 } from '../../../../dev/testing/loadAppStore';
 import {purchasePlan} from '../subscription';
-import {handleAppStateChange} from './runAnalysis';
 
 jest.mock('features/analysis/analyzeClip');
 const analyzeClipMock = jest.mocked(analyzeClip);
 
 const NO_RACKET = {status: 'failed', failureReason: 'no_racket'} as const;
-const UNREADABLE = {status: 'failed', failureReason: 'unreadable'} as const;
 
 let services: FakeServices;
 let store: AppStore;
@@ -110,11 +107,25 @@ describe('failures', () => {
     analyzeClipMock.mockResolvedValueOnce(NO_RACKET);
     await runOwnAnalysis(store);
 
-    store.dispatch(retryAnalysis('left'));
+    store.dispatch(retryAnalysis({handedness: 'left'}));
     await waitUntilIdle(store);
 
     expect(analyzeClipMock.mock.lastCall?.[0].handedness).toBe('left');
     expect(selectSettings(store.getState()).handedness).toBe('left');
+  });
+
+  it('retries the clip as another stroke', async () => {
+    analyzeClipMock.mockResolvedValueOnce({
+      status: 'failed',
+      failureReason: 'wrong_stroke',
+    });
+    const analysisId = await runOwnAnalysis(store);
+
+    store.dispatch(retryAnalysis({strokeId: 'bandeja'}));
+    await waitUntilIdle(store);
+
+    const analysis = selectAnalysis(store.getState(), analysisId);
+    expect(analysis?.strokeId).toBe('bandeja');
   });
 
   it('fails with unexpected_error when the pipeline rejects', async () => {
@@ -159,81 +170,5 @@ describe('failures', () => {
     await runOwnAnalysis(store);
 
     expect(getFailure()).toBe('save_failed');
-  });
-});
-
-describe('backgrounding', () => {
-  async function enterBackground() {
-    store.dispatch(handleAppStateChange('background'));
-    await waitUntilIdle(store);
-  }
-
-  async function enterForeground() {
-    store.dispatch(handleAppStateChange('active'));
-    await flushPromises();
-  }
-
-  it('resumes the analysis on return', async () => {
-    analyzeClipMock.mockImplementationOnce(runUntilAborted);
-    const analysisId = await startOwnAnalysis(store);
-
-    await enterBackground();
-    await enterForeground();
-
-    expect(getScore(analysisId)).toBe(62);
-  });
-
-  it('fails at no cost after the second interruption', async () => {
-    analyzeClipMock.mockImplementation(runUntilAborted);
-    await startOwnAnalysis(store);
-
-    await enterBackground();
-    await enterForeground();
-    await enterBackground();
-    await enterForeground();
-
-    expect(getFailure()).toBe('interrupted');
-    expect(getFreeOwnUsed()).toBe(0);
-  });
-
-  it('keeps running while the app is only inactive', async () => {
-    analyzeClipMock.mockImplementation(runUntilAborted);
-    await startOwnAnalysis(store);
-
-    store.dispatch(handleAppStateChange('inactive'));
-    await enterForeground();
-
-    expect(analyzeClipMock).toHaveBeenCalledTimes(1);
-  });
-
-  it.each(['inactive', 'background'] as const)(
-    'treats a decoder error in app state %s as an interruption',
-    async appState => {
-      analyzeClipMock.mockImplementationOnce(async () => {
-        store.dispatch(handleAppStateChange(appState));
-        return UNREADABLE;
-      });
-      const analysisId = await runOwnAnalysis(store);
-
-      await enterForeground();
-
-      expect(getScore(analysisId)).toBe(62);
-    },
-  );
-
-  it('reports a decoder error in the foreground as unreadable', async () => {
-    analyzeClipMock.mockResolvedValue(UNREADABLE);
-
-    await runOwnAnalysis(store);
-
-    expect(getFailure()).toBe('unreadable');
-  });
-
-  it('spends no attempt on an import that ends in the background', async () => {
-    await enterBackground();
-
-    await runOwnAnalysis(store);
-
-    expect(selectPendingAnalysis(store.getState())?.attemptCount).toBe(0);
   });
 });

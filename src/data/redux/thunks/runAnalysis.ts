@@ -1,5 +1,3 @@
-import type {AppStateStatus} from 'react-native';
-
 import {REFERENCES} from 'assets/references';
 import {saveAnalysis} from 'data/repositories/analysisRepository';
 import {isStorageFull} from 'data/repositories/storageSpace';
@@ -9,7 +7,6 @@ import {
   loadAnalysisModels,
 } from 'features/analysis';
 import {type AnalysisInput, createAnalysis} from 'features/history';
-import type {Handedness} from 'features/strokes';
 
 import {finishAnalysis} from '../actions';
 import {beginAnalysis, countAttempt, failAnalysis} from '../pendingAnalysis';
@@ -43,9 +40,9 @@ export function runPendingAnalysis(): AppThunk<Promise<void>> {
     });
 }
 
-/** Runs the failed analysis again. A `handedness` also replaces the setting. */
+/** Runs the failed analysis again. `changes.handedness` also replaces the setting. */
 export function retryAnalysis(
-  handedness?: Handedness,
+  changes: Partial<Pick<AnalysisInput, 'handedness' | 'strokeId'>> = {},
 ): AppThunk<'started' | 'quota_exhausted'> {
   return (dispatch, getState) => {
     const pending = getState().pendingAnalysis;
@@ -55,26 +52,14 @@ export function retryAnalysis(
     if (isQuotaExhausted(getState(), pending)) {
       return 'quota_exhausted';
     }
-    if (handedness) {
+    const {handedness = pending.handedness, strokeId = pending.strokeId} =
+      changes;
+    if (changes.handedness) {
       dispatch(updateSettings({handedness}));
     }
-    dispatch(
-      beginAnalysis({...pending, handedness: handedness ?? pending.handedness}),
-    );
+    dispatch(beginAnalysis({...pending, handedness, strokeId}));
     dispatch(runPendingAnalysis());
     return 'started';
-  };
-}
-
-/** Stops the running analysis in the background and resumes it on return. */
-export function handleAppStateChange(status: AppStateStatus): AppThunk {
-  return (dispatch, _, {analysisQueue}) => {
-    dispatch(updateRuntime({isAppActive: status === 'active'}));
-    if (status === 'active') {
-      dispatch(runPendingAnalysis());
-    } else if (status === 'background') {
-      analysisQueue.abortRunningTask();
-    }
   };
 }
 
