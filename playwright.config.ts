@@ -43,7 +43,8 @@ export default defineConfig({
     },
   },
   projects: [
-    {name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**'},
+    {name: 'e2e', testDir: 'e2e', testMatch: 'e2e/*.spec.ts'},
+    {name: 'benchmarks', testDir: 'e2e/benchmarks'},
     {name: 'screenshots', testDir: 'e2e/screenshots'},
   ],
   webServer: {

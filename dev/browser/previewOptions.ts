@@ -1,8 +1,11 @@
 import {z} from 'zod';
 
+import {ANALYSIS_FAILURES} from 'features/history';
+
 /** The preview's URL parameters; docs/development.md describes them. */
 const previewOptionsSchema = z.strictObject({
-  history: z.enum(['empty', 'sample']).optional(),
+  history: z.enum(['empty', 'sample', 'corrupt']).optional(),
+  failure: z.enum(ANALYSIS_FAILURES).optional(),
   freeUsed: z.enum(['0', '1', '2']).transform(Number).optional(),
   billing: z
     .enum([
