@@ -4,7 +4,7 @@ export const legal = {
   section: {
     scope: {
       heading: 'Was Palascope macht',
-      body: 'Palascope schätzt anhand eines Videos die Technik eines Padel-Schlags ein. Die Bewertung ist eine Trainingshilfe für deinen persönlichen Gebrauch. Sie ist kein medizinischer Rat und ersetzt keinen Trainer.',
+      body: 'Palascope schätzt anhand eines Videos die Technik eines Padel-Schlags ein. Der Score ist eine Trainingshilfe für deinen persönlichen Gebrauch. Er ist kein medizinischer Rat und ersetzt keinen Trainer.',
     },
     plans: {
       heading: 'Gratis und Pro',
@@ -24,7 +24,7 @@ export const legal = {
     },
     clips: {
       heading: 'Clips bleiben auf dem Handy',
-      body: 'Jede Analyse läuft auf deinem Handy. Clips und Bewertungen liegen im privaten Speicher der App. Palascope lädt sie nie hoch.',
+      body: 'Jede Analyse läuft auf deinem Handy. Clips und Scores liegen im privaten Speicher der App. Palascope lädt sie nie hoch.',
     },
     tracking: {
       heading: 'Kein Konto, kein Tracking',

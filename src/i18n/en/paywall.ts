@@ -1,7 +1,7 @@
 export const paywall = {
   overline: 'Palascope Pro',
   title: 'Unlimited analyses',
-  quotaExhausted: 'You’ve used your {{limit}} free analyses.',
+  quotaExhausted: 'You’ve used your {{limit}}\u00A0free\u00A0analyses.',
   quotaRemaining_one: 'You have {{count}} free analysis left.',
   quotaRemaining_other: 'You have {{count}} free analyses left.',
   benefit: {

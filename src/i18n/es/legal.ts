@@ -4,7 +4,7 @@ export const legal = {
   section: {
     scope: {
       heading: 'Qué hace Palascope',
-      body: 'Palascope estima la técnica de un golpe de pádel a partir de un vídeo. La puntuación es una ayuda de entrenamiento para tu uso personal. No es un consejo médico ni sustituye a un entrenador.',
+      body: 'Palascope estima la técnica de un golpe de pádel a partir de un vídeo. La nota es una ayuda de entrenamiento para tu uso personal. No es un consejo médico ni sustituye a un entrenador.',
     },
     plans: {
       heading: 'Gratis y Pro',
@@ -24,7 +24,7 @@ export const legal = {
     },
     clips: {
       heading: 'Los vídeos no salen del móvil',
-      body: 'Cada análisis se hace en tu móvil. Los vídeos y las puntuaciones se guardan en el almacenamiento privado de la app, y Palascope nunca los sube.',
+      body: 'Cada análisis se hace en tu móvil. Los vídeos y las notas se guardan en el almacenamiento privado de la app, y Palascope nunca los sube.',
     },
     tracking: {
       heading: 'Sin cuenta y sin rastreo',
@@ -39,8 +39,8 @@ export const legal = {
       body: 'La app solo se conecta para consultar a la tienda los precios y el estado de tu compra. La tienda gestiona el pago según su propia política de privacidad; nunca vemos tus datos de pago.',
     },
     deletion: {
-      heading: 'Borrar tus datos',
-      body: 'Borra un análisis en el historial de su golpe, o todo con «Borrar todos los datos» en Ajustes. El estado de tu compra se conserva para que Pro funcione sin conexión.',
+      heading: 'Eliminar tus datos',
+      body: 'Elimina un análisis en el historial de su golpe, o todo con «Eliminar todos los datos» en Ajustes. El estado de tu compra se conserva para que Pro funcione sin conexión.',
     },
   },
 };

@@ -1,7 +1,7 @@
 export const paywall = {
   overline: 'Palascope Pro',
   title: 'Análisis ilimitados',
-  quotaExhausted: 'Ya has usado tus {{limit}} análisis gratis.',
+  quotaExhausted: 'Ya has usado tus {{limit}}\u00A0análisis gratis.',
   quotaRemaining_one: 'Te queda {{count}} análisis gratis.',
   quotaRemaining_other: 'Te quedan {{count}} análisis gratis.',
   benefit: {

@@ -24,6 +24,8 @@ export function PaywallScene({
   const viewModel = usePaywallViewModel();
   const {height, fontScale} = useWindowDimensions();
   const isCompact = height / fontScale < REGULAR_LAYOUT_MIN_HEIGHT;
+  // The compact layout fits either the benefits or a notice.
+  const areBenefitsVisible = !isCompact || viewModel.notice === null;
 
   return (
     <Screen isScrollable={false} contentStyle={styles.screen}>
@@ -39,7 +41,7 @@ export function PaywallScene({
               remainingFreeAnalyses={viewModel.remainingFreeAnalyses}
               isCompact={isCompact}
             />
-            <Benefits isCompact={isCompact} />
+            {areBenefitsVisible && <Benefits isCompact={isCompact} />}
             <View
               role="radiogroup"
               aria-label={t('paywall.planGroup')}

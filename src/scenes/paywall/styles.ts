@@ -5,7 +5,7 @@ import {colors, radii, shadows, spacing} from 'theme';
 export const CARD_PADDING = 20;
 
 export const styles = StyleSheet.create({
-  screen: {paddingVertical: spacing.small},
+  screen: {paddingTop: spacing.extraSmall, paddingBottom: spacing.small},
   glow: {flex: 1, borderRadius: radii.panel, boxShadow: shadows.header},
   card: {
     flex: 1,

@@ -34,7 +34,13 @@ export function Footer({viewModel}: Props): ReactElement {
             <Text color="contentSecondary">{t('paywall.loadingPrices')}</Text>
           </View>
         )}
-        {notice && <Notice notice={notice} onRetry={viewModel.reloadPlans} />}
+        {notice && (
+          <Notice
+            notice={notice}
+            isFilled={isPurchaseAvailable}
+            onRetry={viewModel.reloadPlans}
+          />
+        )}
         {plan && isPurchaseAvailable && (
           <PriceTerms planId={selectedPlanId} plan={plan} />
         )}

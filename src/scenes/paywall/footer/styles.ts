@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
     minHeight: PRICE_TERMS_HEIGHT,
     justifyContent: 'center',
     gap: spacing.small,
-    marginVertical: spacing.medium,
+    marginVertical: 14,
   },
   links: {
     flexDirection: 'row',

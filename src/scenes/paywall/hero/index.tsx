@@ -32,15 +32,12 @@ export function Hero({remainingFreeAnalyses, isCompact}: Props): ReactElement {
           style={styles.player}
         />
       </View>
-      {!isCompact && (
-        <View style={styles.logo}>
-          <Logo size={40} />
-        </View>
-      )}
+      {!isCompact && <Logo size={40} />}
       <View style={styles.text}>
         <Overline label={t('paywall.overline')} color="accentText" />
         <Text
           role="heading"
+          style={styles.title}
           variant={isCompact ? 'messageTitle' : 'displayTitle'}>
           {t('paywall.title')}
         </Text>

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  hero: {flexGrow: 1, justifyContent: 'center'},
+  hero: {flexGrow: 1, gap: spacing.small},
   disc: {
     position: 'absolute',
     top: -88,
@@ -18,6 +18,11 @@ export const styles = StyleSheet.create({
   artwork: {position: 'absolute', top: 0, bottom: 0, right: -12, width: '58%'},
   compactArtwork: {right: spacing.small, width: '44%'},
   player: {width: '100%', height: '100%'},
-  logo: {flexGrow: 1, paddingBottom: spacing.small},
-  text: {width: '55%', gap: spacing.small},
+  text: {
+    flexGrow: 1,
+    width: '55%',
+    justifyContent: 'center',
+    gap: spacing.small,
+  },
+  title: {letterSpacing: -0.6},
 });

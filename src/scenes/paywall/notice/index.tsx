@@ -23,10 +23,12 @@ const ICONS: Record<BillingNotice, {name: IconName; color: ColorName}> = {
 
 interface Props {
   notice: BillingNotice;
+  /** Sets the notice apart from the price terms below it. */
+  isFilled: boolean;
   onRetry(): void;
 }
 
-export function Notice({notice, onRetry}: Props): ReactElement {
+export function Notice({notice, isFilled, onRetry}: Props): ReactElement {
   const {t} = useTranslation();
   const title = t(`paywall.notice.${notice}.title`);
 
@@ -35,7 +37,7 @@ export function Notice({notice, onRetry}: Props): ReactElement {
   }, [title]);
 
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, isFilled && styles.filled]}>
       <Icon {...ICONS[notice]} size={28} />
       <View role="alert" accessible style={layout.shrink}>
         <Text variant="controlLabel">{title}</Text>

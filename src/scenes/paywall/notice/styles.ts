@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {spacing} from 'theme';
+import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   notice: {
@@ -8,5 +8,12 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.medium,
+  },
+  filled: {
+    justifyContent: 'flex-start',
+    paddingVertical: spacing.small,
+    paddingHorizontal: spacing.medium,
+    borderRadius: radii.segment,
+    backgroundColor: colors.controlFill,
   },
 });

@@ -5,7 +5,7 @@ import {
   FIRST_FREE_IOS_BUILD_NUMBER,
   PRODUCT_IDS,
 } from 'features/subscription';
-import {BillingError, type Entitlement, type Plans} from 'services/billing';
+import type {Entitlement, Plans} from 'services/billing';
 
 import {deriveEntitlement, isLegacyAppPurchase} from './deriveEntitlement';
 import {derivePlan, selectOffer} from './derivePlan';
