@@ -2,7 +2,7 @@ export const home = {
   newAnalysis: 'New analysis',
   firstStroke: {
     title: 'Film your first\u00A0stroke',
-    caption: 'Get a score and one\u00A0thing\u00A0to change.',
+    caption: 'Get a score and one thing to\u00A0change.',
   },
   notAnalysed: 'Not analysed yet',
   improved: 'Improved',

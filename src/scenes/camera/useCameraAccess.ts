@@ -1,10 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
 
-import {checkOwnClipAllowed, useAppDispatch} from 'data';
+import {checkOwnClipAllowed, useAppDispatch, useAppStateListener} from 'data';
 import type {CameraPermission} from 'services/camera';
 import {useServices} from 'services/ServicesContext';
-
-import {useAppStateListener} from './useAppStateListener';
 
 /** The reason why the player cannot record. */
 export type CameraBlocker =

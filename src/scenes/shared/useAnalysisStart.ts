@@ -31,7 +31,7 @@ export function useAnalysisStart(): AnalysisStart {
         ...state.routes.filter(({name}) => name !== 'Camera'),
         {name: 'Analysing', params: {analysisId}},
       ];
-      return CommonActions.reset({routes, index: routes.length - 1});
+      return CommonActions.reset({...state, routes, index: routes.length - 1});
     });
   }
 

@@ -1,14 +1,18 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 
-import {acceptRecordedClip, checkOwnClipAllowed, useAppDispatch} from 'data';
+import {
+  acceptRecordedClip,
+  checkOwnClipAllowed,
+  useAppDispatch,
+  useAppStateListener,
+} from 'data';
 import type {StrokeId} from 'features/strokes';
 import {useSceneNavigation} from 'scenes/routes';
 import {useAnalysisStart} from 'scenes/shared/useAnalysisStart';
 import {useClipImport} from 'scenes/shared/useClipImport';
 import type {RecordingOutcome} from 'services/camera';
 
-import {useAppStateListener} from '../useAppStateListener';
 import type {CameraBlocker} from '../useCameraAccess';
 import {useRecorder, type Recorder} from './useRecorder';
 

@@ -4,9 +4,9 @@ import {spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   image: {position: 'absolute', top: 0, right: 0, bottom: 0, width: '60%'},
-  imageFade: {width: '35%', marginLeft: -1},
+  imageFade: {width: '45%', marginLeft: -1},
   text: {
-    width: '54%',
+    width: '50%',
     minHeight: 140,
     justifyContent: 'center',
     gap: spacing.small,

@@ -1,4 +1,5 @@
 import type {Size} from 'features/analysis';
+import type {Point} from 'features/framing';
 
 /** Keeps a change of a point or two from filling the whole height. */
 const MIN_SCORE_RANGE = 10;
@@ -8,7 +9,7 @@ export function computeSparklinePoints(
   scores: number[],
   {width, height}: Size,
   padding: number,
-): {x: number; y: number}[] {
+): Point[] {
   const minScore = Math.min(...scores);
   const maxScore = Math.max(...scores);
   const midScore = (minScore + maxScore) / 2;

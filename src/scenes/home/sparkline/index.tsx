@@ -1,8 +1,10 @@
-import {useId, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import Svg, {Circle, Path} from 'react-native-svg';
 
+import {FadingArea} from 'components/FadingArea';
 import {useLayoutSize} from 'components/hooks/useLayoutSize';
+import {formatPolyline} from 'components/svgPath';
 import type {Analysis} from 'features/history';
 import {colors, layout} from 'theme';
 
@@ -34,7 +36,7 @@ export function Sparkline({
     size,
     DOT_RADIUS,
   );
-  const linePath = `M${points.map(({x, y}) => `${x} ${y}`).join('L')}`;
+  const linePath = formatPolyline(points);
   const latestPoint = points[points.length - 1];
   const bestPoint = points.find(
     (_, index) => analyses[index].id === personalBest?.id,
@@ -43,7 +45,10 @@ export function Sparkline({
     <View aria-hidden style={style} onLayout={handleLayout}>
       <Svg {...size} style={layout.overlay}>
         {isHighlighted && (
-          <FadingArea path={`${linePath}V${size.height}H${points[0].x}Z`} />
+          <FadingArea
+            color={colors.positiveText}
+            path={`${linePath}V${size.height}H${points[0].x}Z`}
+          />
         )}
         <Path
           d={linePath}
@@ -69,20 +74,5 @@ export function Sparkline({
         )}
       </Svg>
     </View>
-  );
-}
-
-function FadingArea({path}: {path: string}): ReactElement {
-  const gradientId = useId();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.positiveText} stopOpacity={0.3} />
-          <Stop offset={1} stopColor={colors.positiveText} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={path} fill={`url(#${gradientId})`} />
-    </>
   );
 }
