@@ -1,5 +1,5 @@
 export const legal = {
-  terms: {title: 'Nutzungsbedingungen'},
+  terms: {title: 'AGB'},
   privacy: {title: 'Datenschutz'},
   section: {
     scope: {

@@ -80,7 +80,7 @@ export const paywall = {
   legacyActive: 'Du hast Palascope früher gekauft und hast vollen Zugriff.',
   badge: {
     pro: 'Pro',
-    freeLeft: 'Noch {{remaining}} gratis',
+    freeLeft: '{{remaining}}× gratis',
     hint: 'Zeigt die Pro-Abos',
   },
 };

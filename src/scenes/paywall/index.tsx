@@ -14,7 +14,7 @@ import {PlanOption} from './plan-option';
 import {styles} from './styles';
 import {usePaywallViewModel} from './usePaywallViewModel';
 
-/** Below this window height, the regular layout would push a plan out of view. */
+/** Below this window height, the regular layout would push the purchase button out of view. */
 const REGULAR_LAYOUT_MIN_HEIGHT = 780;
 
 export function PaywallScene({
@@ -55,8 +55,8 @@ export function PaywallScene({
                 />
               ))}
             </View>
+            <Footer viewModel={viewModel} />
           </ScrollView>
-          <Footer viewModel={viewModel} />
           <IconButton
             icon="close"
             label={t('common.close')}

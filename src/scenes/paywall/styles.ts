@@ -2,8 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {colors, radii, shadows, spacing} from 'theme';
 
-export const CARD_PADDING = 20;
-
 export const styles = StyleSheet.create({
   screen: {paddingTop: spacing.extraSmall, paddingBottom: spacing.small},
   glow: {flex: 1, borderRadius: radii.panel, boxShadow: shadows.header},
@@ -17,9 +15,9 @@ export const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    gap: 18,
-    paddingTop: CARD_PADDING,
-    paddingHorizontal: CARD_PADDING,
+    gap: spacing.large,
+    padding: 20,
+    paddingBottom: spacing.extraSmall,
   },
   compactContent: {gap: spacing.medium},
   plans: {gap: spacing.small},

@@ -26,7 +26,7 @@ export function Footer({viewModel}: Props): ReactElement {
   const plan = viewModel.plans?.[selectedPlanId];
 
   return (
-    <View style={styles.footer}>
+    <View>
       <View style={styles.status}>
         {viewModel.isLoadingPlans && (
           <View style={[layout.row, layout.center]}>
