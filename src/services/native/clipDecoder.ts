@@ -1,6 +1,7 @@
 import {
   createVideoDecoder,
   type DecodedFrame,
+  type VideoDecoder,
   type VideoTrackInfo,
 } from 'palascope-native';
 
@@ -12,10 +13,14 @@ import type {
   YuvFrame,
 } from 'services/clipDecoder';
 
-import {FrameReader} from './FrameReader';
-
 const US_PER_MS = 1000;
 const ROTATIONS: RotationDegrees[] = [0, 90, 180, 270];
+/**
+ * Decoding starts this long before a pass. iOS reports a false time for the
+ * frame at the start, and Android drops the frames that precede the sync frame
+ * of an open group of pictures (up to 7 at 30 fps).
+ */
+const SEEK_MARGIN_US = 250_000;
 
 function convertTrackInfo(track: VideoTrackInfo): ClipInfo {
   const quarterTurnCount = Math.round((track.rotationDegrees + 360) / 90);
@@ -36,7 +41,7 @@ function convertFrame(frame: DecodedFrame, originUs: number): YuvFrame {
 
 /** `originUs` is the track time of the first presented frame. */
 function createClip(
-  reader: FrameReader,
+  decoder: VideoDecoder,
   info: ClipInfo,
   originUs: number,
 ): Clip {
@@ -45,40 +50,40 @@ function createClip(
   return {
     info,
 
-    async startPass(startMs, intervalMs) {
+    startPass(startMs, intervalMs) {
       nextTimeUs = originUs + Math.round(Math.max(0, startMs) * US_PER_MS);
       intervalUs = Math.round(intervalMs * US_PER_MS);
-      reader.requestSeek();
+      return decoder.startDecoding(Math.max(0, nextTimeUs - SEEK_MARGIN_US));
     },
 
     async readFrame() {
-      const frame = await reader.readFrame(nextTimeUs);
+      const frame = await decoder.readFrame(nextTimeUs);
       if (!frame) {
         return null;
       }
-      // At least 1, or a restarted decoder would return this frame again.
+      // At least 1, so that no two frames have the same time.
       nextTimeUs = frame.timeUs + Math.max(1, intervalUs);
       return convertFrame(frame, originUs);
     },
 
-    close: () => reader.closeFile(),
+    close: () => decoder.closeFile(),
   };
 }
 
 export const clipDecoder: ClipDecoder = {
   async openClip(absolutePath) {
     const decoder = createVideoDecoder();
-    const reader = new FrameReader(decoder);
     try {
       const track = await decoder.openFile(absolutePath);
+      await decoder.startDecoding(0);
       // Frames that an edit list hides have negative times.
-      const firstFrame = await reader.readFrame(0);
+      const firstFrame = await decoder.readFrame(0);
       if (!firstFrame) {
         throw new Error(`The video track of ${absolutePath} has no frame`);
       }
-      return createClip(reader, convertTrackInfo(track), firstFrame.timeUs);
+      return createClip(decoder, convertTrackInfo(track), firstFrame.timeUs);
     } catch (error) {
-      await reader.closeFile();
+      await decoder.closeFile();
       throw error;
     }
   },

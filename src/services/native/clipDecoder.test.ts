@@ -1,6 +1,6 @@
 import {createVideoDecoder} from 'palascope-native';
 
-import {clipDecoder} from '.';
+import {clipDecoder} from './clipDecoder';
 
 jest.mock('palascope-native', () => ({createVideoDecoder: jest.fn()}));
 
