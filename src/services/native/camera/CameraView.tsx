@@ -69,6 +69,8 @@ export function CameraView({
       outputs={[videoOutput]}
       constraints={CONSTRAINTS}
       resizeMode="cover"
+      // Android's default, a SurfaceView, ignores rounded corners and fades.
+      implementationMode="compatible"
       onStarted={onReady}
       onError={onUnavailable}
     />
