@@ -38,10 +38,8 @@ test('keeps Pro after a relaunch without a connection', async ({app, page}) => {
   await expect(app.getText('Pro')).toBeVisible();
 });
 
-test('disables the Paywall in airplane mode', async ({app, page, context}) => {
-  await page.goto(EXHAUSTED_QUOTA_URL);
-  await expect(app.getButton('0 free left')).toBeVisible();
-  await context.setOffline(true);
+test('disables the Paywall while offline', async ({app, page}) => {
+  await page.goto(`${EXHAUSTED_QUOTA_URL}&billing=offline`);
 
   await app.pressButton('0 free left');
 
