@@ -10,6 +10,7 @@ export const SHIRT_COLORS = {
 };
 
 export interface Clip extends Shot {
+  quality: 'draft' | 'final';
   /** The stroke whose criteria the truth reports; null when `motion` is no stroke. */
   strokeId: StrokeId | null;
   /** Counted from contact. */
@@ -53,7 +54,7 @@ export function createClip(
     bodyId: 'athletic',
     shirtColor: SHIRT_COLORS.slate,
     hasRacket: true,
-    hasMotionBlur: true,
+    quality: 'final',
     backdrop: 'court',
     intervalSeconds: [-1.7, 1.4],
     framesPerSecond: 60,

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import sharp, {type Sharp} from 'sharp';
 import {openRenderPage, type RenderPage} from './renderPage';
 import type {Shot} from './shot';
 
@@ -27,4 +28,19 @@ export async function renderFrames(
     frames.push(frame);
   });
   return frames;
+}
+
+/** Returns one frame without motion blur. */
+export async function renderPicture(
+  page: RenderPage,
+  shot: Shot,
+  timeSeconds: number,
+): Promise<Sharp> {
+  const [frame] = await renderFrames(page, {...shot, quality: 'still'}, [
+    timeSeconds,
+  ]);
+  return sharp(frame, {raw: {...shot.size, channels: 4}}).jpeg({
+    quality: 88,
+    force: false,
+  });
 }

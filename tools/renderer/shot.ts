@@ -28,7 +28,8 @@ export interface Shot {
   bodyId: BodyId;
   shirtColor: string;
   hasRacket: boolean;
-  hasMotionBlur: boolean;
+  /** `still` has finer anti-aliasing than `draft`; `final` adds motion blur. */
+  quality: 'draft' | 'still' | 'final';
   backdrop: 'court' | 'reflectiveGlass' | 'transparent';
   /** The motion of a second player, who stands further from the net. */
   bystanderMotion?: Motion;

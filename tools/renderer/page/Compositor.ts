@@ -8,20 +8,21 @@ import {
 import {sampleJoints} from '../motion/trueMetrics';
 import {createCamera, projectPoint, type Shot} from '../shot';
 import {createCourtScene} from './court';
+import {Rasterizer} from './raster/Rasterizer';
 import type {Stage} from './Stage';
 import {createCanvasContext} from './textures';
 
 const BACK_GLASS_METERS = {court: 4.4, reflectiveGlass: 1.4};
+const SAMPLES_PER_AXIS = {draft: 2, still: 3, final: 3};
 const REFLECTION_OPACITY = 0.4;
 /** Depth-of-field blur of the court, as a fraction of the uncropped picture's height. */
 const COURT_BLUR_FRACTION = 0.0008;
-const SHUTTER_SECONDS = 1 / 500;
+const SHUTTER_SECONDS = 1 / 1000;
 /** The racket tip moves at most this far between two motion-blur samples. */
-const BLUR_STEP_METERS = 0.009;
+const BLUR_STEP_METERS = 0.005;
 const FOOT_SHADOW_RADIUS_METERS = 0.2;
 
-const renderer = new WebGLRenderer({antialias: true, alpha: true});
-renderer.shadowMap.enabled = true;
+const renderer = new WebGLRenderer({antialias: true});
 renderer.toneMapping = ACESFilmicToneMapping;
 
 const courtScenes: Partial<Record<Shot['backdrop'], Scene>> = {};
@@ -30,7 +31,7 @@ const courtScenes: Partial<Record<Shot['backdrop'], Scene>> = {};
 export class Compositor {
   private readonly camera: PerspectiveCamera;
   private readonly background: CanvasRenderingContext2D;
-  private readonly foreground: CanvasRenderingContext2D;
+  private readonly rasterizer: Rasterizer;
   private readonly output: CanvasRenderingContext2D;
 
   constructor(
@@ -44,7 +45,12 @@ export class Compositor {
     } = shot;
     this.camera = createCamera(shot);
     this.background = createCanvasContext(width, height);
-    this.foreground = createCanvasContext(width, height);
+    this.rasterizer = new Rasterizer(
+      stage.scene,
+      this.camera,
+      shot.size,
+      SAMPLES_PER_AXIS[shot.quality],
+    );
     this.output = createCanvasContext(width, height);
     renderer.setSize(width, height);
     if (backdrop !== 'transparent') {
@@ -62,15 +68,21 @@ export class Compositor {
     const {output} = this;
     output.reset();
     output.drawImage(this.background.canvas, 0, 0);
-    this.renderForeground(timeSeconds);
-    if (this.shot.backdrop === 'reflectiveGlass') {
-      this.drawReflection();
-    }
+    this.stage.setTime(timeSeconds);
     if (this.shot.backdrop !== 'transparent') {
       this.drawFootShadows();
     }
-    output.drawImage(this.foreground.canvas, 0, 0);
-    return output.getImageData(0, 0, output.canvas.width, output.canvas.height);
+    const image = output.getImageData(
+      0,
+      0,
+      output.canvas.width,
+      output.canvas.height,
+    );
+    if (this.shot.backdrop === 'reflectiveGlass') {
+      this.drawReflection(image);
+    }
+    this.drawForeground(image, timeSeconds);
+    return image;
   }
 
   private countBlurSamples(timeSeconds: number): number {
@@ -85,33 +97,28 @@ export class Compositor {
     return Math.max(1, Math.ceil(start.distanceTo(end) / BLUR_STEP_METERS));
   }
 
-  private renderForeground(timeSeconds: number): void {
-    const {foreground, stage} = this;
-    const sampleCount = this.shot.hasMotionBlur
-      ? this.countBlurSamples(timeSeconds)
-      : 1;
-    foreground.reset();
-    foreground.globalCompositeOperation = 'lighter';
-    foreground.globalAlpha = 1 / sampleCount;
+  private drawForeground(image: ImageData, timeSeconds: number): void {
+    const sampleCount =
+      this.shot.quality === 'final' ? this.countBlurSamples(timeSeconds) : 1;
     for (let index = 0; index < sampleCount; index++) {
-      stage.setTime(
-        timeSeconds + ((index + 0.5) / sampleCount - 0.5) * SHUTTER_SECONDS,
-      );
-      renderer.render(stage.scene, this.camera);
-      foreground.drawImage(renderer.domElement, 0, 0);
+      if (sampleCount > 1) {
+        this.stage.setTime(
+          timeSeconds + ((index + 0.5) / sampleCount - 0.5) * SHUTTER_SECONDS,
+        );
+      }
+      this.rasterizer.addExposure(1 / sampleCount);
     }
+    this.rasterizer.blendExposures(image);
   }
 
-  private drawReflection(): void {
+  private drawReflection(image: ImageData): void {
     const {scene} = this.stage;
     scene.scale.z = -1;
     scene.position.z = -2 * BACK_GLASS_METERS.reflectiveGlass;
-    renderer.render(scene, this.camera);
+    this.rasterizer.addExposure(REFLECTION_OPACITY);
+    this.rasterizer.blendExposures(image);
     scene.scale.z = 1;
     scene.position.z = 0;
-    this.output.globalAlpha = REFLECTION_OPACITY;
-    this.output.drawImage(renderer.domElement, 0, 0);
-    this.output.globalAlpha = 1;
   }
 
   /** Approximates ambient occlusion under the shoes, which shadow maps lack. */

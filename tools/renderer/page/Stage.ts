@@ -1,10 +1,13 @@
 import {
+  Box3,
+  Group,
   MathUtils,
   Mesh,
-  MeshLambertMaterial,
-  Scene,
+  MeshPhongMaterial,
+  PlaneGeometry,
+  ShadowMaterial,
   SphereGeometry,
-  type Vector3,
+  Vector3,
 } from 'three';
 import type {BodyId} from '../body/bodyVariants';
 import {
@@ -14,19 +17,23 @@ import {
 } from '../motion/ball';
 import {samplePose} from '../motion/motion';
 import type {Shot} from '../shot';
-import {createLights, FLOOR_SHADOW_NAME} from './lights';
 import {loadPlayer, type Player} from './player';
 import {createReferenceRacket} from './racket';
+import {KEY_LIGHT_DIRECTION} from './raster/Shader';
 
 const BYSTANDER_BODY_ID = 'heavy';
 const BYSTANDER_SHIRT_COLOR = '#e6e2d8';
-const BYSTANDER_POSITION_METERS = [1.5, 0, 0.35] as const;
+const BYSTANDER_POSITION_METERS = [2.1, 0, -0.3] as const;
+const SHADOW_MARGIN_METERS = 0.24;
 
 const players = new Map<string, Player>();
-const lights = createLights();
+const floorShadow = new Mesh(
+  new PlaneGeometry().rotateX(-Math.PI / 2),
+  new ShadowMaterial({opacity: 0.36}),
+);
 const ball = new Mesh(
   new SphereGeometry(BALL_RADIUS_METERS, 16, 12),
-  new MeshLambertMaterial({color: '#d3ea1e'}),
+  new MeshPhongMaterial({shininess: 1, color: '#d3ea1e'}),
 );
 
 async function loadCachedPlayer(
@@ -42,9 +49,28 @@ async function loadCachedPlayer(
   return players.get(key)!;
 }
 
+/** Shading the floor is costly, so it extends only as far as the shadow. */
+function fitFloorToShadow(joints: Vector3[]): void {
+  const light = new Vector3(...KEY_LIGHT_DIRECTION);
+  const worldToFloor = floorShadow.quaternion.clone().invert();
+  const bounds = new Box3()
+    .setFromPoints(
+      joints.map(joint =>
+        joint
+          .applyQuaternion(worldToFloor)
+          .addScaledVector(light, -joint.y / light.y),
+      ),
+    )
+    .expandByScalar(SHADOW_MARGIN_METERS);
+  bounds.getSize(floorShadow.scale);
+  bounds
+    .getCenter(floorShadow.position)
+    .applyQuaternion(floorShadow.quaternion);
+}
+
 /** The moving parts of a shot. Stages share their objects: use one at a time. */
 export class Stage {
-  readonly scene = new Scene().add(lights, ball);
+  readonly scene = new Group().add(floorShadow, ball);
   private readonly contactPosition: Vector3;
 
   private constructor(
@@ -52,14 +78,15 @@ export class Stage {
     readonly player: Player,
     private readonly bystander?: Player,
   ) {
-    lights.rotation.y = -MathUtils.degToRad(shot.camera.bearingDegrees);
+    floorShadow.rotation.y = -MathUtils.degToRad(shot.camera.bearingDegrees);
     player.materials.shirt.color.set(shot.shirtColor);
-    player.racketMount.visible = shot.hasRacket;
+    player.racketMount.traverse(part => {
+      part.visible = shot.hasRacket;
+    });
     player.rig.setPose(samplePose(shot.motion, 0));
     this.contactPosition = computeContactPosition(player.rig.grip);
     this.scene.add(player.group);
-    lights.getObjectByName(FLOOR_SHADOW_NAME)!.visible =
-      shot.backdrop !== 'transparent';
+    floorShadow.visible = shot.backdrop !== 'transparent';
     if (bystander) {
       bystander.materials.shirt.color.set(BYSTANDER_SHIRT_COLOR);
       bystander.group.position.set(...BYSTANDER_POSITION_METERS);
@@ -78,6 +105,7 @@ export class Stage {
   setTime(timeSeconds: number): void {
     const {motion, bystanderMotion, hasRacket} = this.shot;
     this.player.setPose(samplePose(motion, timeSeconds));
+    fitFloorToShadow(Object.values(this.player.rig.getJoints()));
     if (bystanderMotion) {
       this.bystander?.setPose(samplePose(bystanderMotion, timeSeconds));
     }

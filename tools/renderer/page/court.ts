@@ -59,13 +59,13 @@ function tileTexture(
 function createFloor(): Group {
   const grain = paintTexture(256, 256, context => {
     for (let index = 0; index < 256 * 256; index++) {
-      context.fillStyle = `hsl(0 0% ${72 + 28 * MathUtils.seededRandom()}%)`;
+      context.fillStyle = `hsl(0 0% ${81 + 12 * MathUtils.seededRandom()}%)`;
       context.fillRect(index % 256, Math.floor(index / 256), 1, 1);
     }
   });
   const turf = new MeshLambertMaterial({
-    color: '#4270b4',
-    map: tileTexture(grain, 4, 8),
+    color: '#41669f',
+    map: tileTexture(grain, 6, 12),
   });
   const widthMeters = 2 * HALF_WIDTH_METERS;
   return new Group().add(
@@ -88,12 +88,12 @@ function createFloor(): Group {
     createBox(
       [14, 0.02, 24],
       [0, -0.03, 0],
-      new MeshLambertMaterial({color: '#566074'}),
+      new MeshLambertMaterial({color: '#6d7890'}),
     ),
     createBox(
       [70, 0.02, 70],
       [0, -0.06, 0],
-      new MeshLambertMaterial({color: '#365246'}),
+      new MeshLambertMaterial({color: '#4d6e66'}),
     ),
   );
 }

@@ -142,7 +142,7 @@ function createFloodlight(x: number, z: number): Group {
 /** The evening sky, a ring of trees and four floodlights, around the court's centre. */
 export function createSurroundings(): Group {
   const floodlights = [-5.3, 5.3].flatMap(x =>
-    [-6, 6].map(z => createFloodlight(x, z)),
+    [-8, 8].map(z => createFloodlight(x, z)),
   );
   return new Group().add(
     createPanorama(paintSky(), 80, 56),

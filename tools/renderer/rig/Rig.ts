@@ -17,6 +17,8 @@ const NECK_BONES = ['neck01', 'neck02', 'neck03', 'head'];
 
 const JOINT_BONES = {
   head: 'head',
+  leftEye: 'eye.L',
+  rightEye: 'eye.R',
   leftShoulder: 'upperarm01.L',
   rightShoulder: 'upperarm01.R',
   leftElbow: 'lowerarm01.L',
