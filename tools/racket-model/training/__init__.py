@@ -1,0 +1,1 @@
+"""Trains, measures and exports the racket model. See docs/racket-model.md."""
