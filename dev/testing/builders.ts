@@ -140,3 +140,22 @@ export function buildAnalysis(overrides: Partial<Analysis> = {}): Analysis {
     ...overrides,
   };
 }
+
+/** By default a bent elbow at contact. Its target does not depend on `STROKES`. */
+export function buildMeasurement(
+  overrides: Partial<Measurement> = {},
+): Measurement {
+  const {phase = 'contact', metric = 'elbow_angle'} = overrides;
+  return {
+    id: `${phase}_${metric}`,
+    phase,
+    metric,
+    targetMin: 135,
+    targetMax: 180,
+    weight: 0.2,
+    value: 99,
+    subScore: 20,
+    direction: 'too_low',
+    ...overrides,
+  };
+}

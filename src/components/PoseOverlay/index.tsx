@@ -45,7 +45,9 @@ export function PoseOverlay({paths, isCompact}: Props): ReactElement {
       <AnimatedPath
         animatedProps={trailProps}
         fill={colors.racketLineColor}
-        fillOpacity={0.7}
+        fillOpacity={0.85}
+        stroke={colors.overlayOutline}
+        strokeWidth={0.5}
       />
       {STROKE_LAYERS.map(({name, color, width}, index) => (
         <StrokeLayer

@@ -10,7 +10,7 @@ export const result = {
   referenceCaption: 'Zählt nicht zu deinem Trend',
   frameLabel: 'Bild der Phase {{phase}}, markiert: {{metric}}',
   change: 'Ändern',
-  fineTune: 'Feinschliff',
+  fineTune: 'Ändern · Feinschliff',
   works: 'Klappt',
   ownValue: 'Du: {{value}}',
   target: 'Ziel: {{target}}',

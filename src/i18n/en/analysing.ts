@@ -48,9 +48,9 @@ export const analysing = {
         'Film one complete stroke at normal speed, with a moment before and after it.',
     },
     wrong_stroke: {
-      title: 'This looks like another stroke',
+      title: 'Was it another stroke?',
       message:
-        'Pick the one you played and we’ll rate the same clip, or check your racket arm.',
+        'The swing doesn’t match. Pick the stroke you played, or check your racket arm.',
     },
     unreadable: {
       title: 'We couldn’t open this clip',

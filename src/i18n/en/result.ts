@@ -10,7 +10,7 @@ export const result = {
   referenceCaption: 'Not part of your trend',
   frameLabel: '{{phase}} frame, marked: {{metric}}',
   change: 'Change',
-  fineTune: 'Fine-tune',
+  fineTune: 'Change · Fine-tuning',
   works: 'Works',
   ownValue: 'You: {{value}}',
   target: 'Target: {{target}}',

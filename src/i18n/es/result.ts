@@ -10,7 +10,7 @@ export const result = {
   referenceCaption: 'No cuenta para tu evolución',
   frameLabel: 'Fotograma de {{phase}}, marcado: {{metric}}',
   change: 'Cambia',
-  fineTune: 'Afina',
+  fineTune: 'Cambia · Ajuste fino',
   works: 'Funciona',
   ownValue: 'Tú: {{value}}',
   target: 'Objetivo: {{target}}',

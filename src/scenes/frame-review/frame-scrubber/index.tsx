@@ -45,7 +45,9 @@ export function FrameScrubber({
   );
 
   return (
-    <View onLayout={handleLayout} style={styles.scrubber}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.scrubber, faults.length === 0 && styles.withoutMarkers]}>
       <Ticks width={width} />
       <Animated.View style={[styles.playhead, playheadStyle]}>
         <View style={styles.remainingShade} />

@@ -17,7 +17,9 @@ export const styles = StyleSheet.create({
     height: SCRUBBER_HEIGHT,
     justifyContent: 'flex-end',
     overflow: 'hidden',
+    pointerEvents: 'box-none',
   },
+  withoutMarkers: {marginTop: -MARKER_CENTER_Y},
   // The slider only receives the touches. iOS ignores those on a fully transparent view.
   slider: {height: MINIMUM_TOUCH_SIZE, opacity: 0.02},
   playhead: {

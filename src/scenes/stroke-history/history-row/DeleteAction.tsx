@@ -13,11 +13,12 @@ import {layout} from 'theme';
 
 import {styles} from './styles';
 
-/** Small enough to hide behind the closed row, where screen readers still reach it. */
+/** Small enough to hide behind the rounded corners of the closed row. */
 const CLOSED_SCALE = 0.7;
 
 interface Props {
   label: string;
+  isOpen: boolean;
   /** 0 while the row is closed, 1 when it is open. */
   swipeProgress: SharedValue<number>;
   onPress(): void;
@@ -25,6 +26,7 @@ interface Props {
 
 export function DeleteAction({
   label,
+  isOpen,
   swipeProgress,
   onPress,
 }: Props): ReactElement {
@@ -42,7 +44,9 @@ export function DeleteAction({
     ],
   }));
   return (
-    <Animated.View style={[styles.actionContainer, revealStyle]}>
+    <Animated.View
+      aria-hidden={!isOpen}
+      style={[styles.actionContainer, revealStyle]}>
       <Touchable
         aria-label={label}
         onPress={onPress}

@@ -1,4 +1,4 @@
-import {memo, useRef, type ReactElement} from 'react';
+import {memo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native-gesture-handler';
 import Swipeable, {
@@ -18,7 +18,7 @@ interface Props extends HistoryEntry {
   onDeleteRequest(analysisId: string): void;
 }
 
-/** Opens its Result on a tap. A swipe or a long press offers deletion. */
+/** Opens its Result on a tap. A swipe, a long press or a screen reader action offers deletion. */
 export const HistoryRow = memo(function SwipeableHistoryRow({
   onDeleteRequest,
   ...entry
@@ -27,6 +27,7 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
   const navigation = useSceneNavigation();
   const {formatDay, formatTime} = useDateLabels();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
   const {id, createdAt, score, source} = entry.analysis;
   const day = formatDay(createdAt);
   const time = formatTime(createdAt);
@@ -46,10 +47,13 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.swipeable}
       renderRightActions={progress => (
         <DeleteAction
           label={t('history.deleteLabel', {score, day, time})}
+          isOpen={isOpen}
           swipeProgress={progress}
           onPress={requestDeletion}
         />
@@ -57,6 +61,8 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
       <Pressable
         accessibilityRole="button"
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
+        onAccessibilityAction={requestDeletion}
         onPress={() => navigation.navigate('Result', {analysisId: id})}
         onLongPress={requestDeletion}>
         {({pressed}) => (
