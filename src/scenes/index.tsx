@@ -32,10 +32,15 @@ function createInitialState(analysisId?: string): InitialState | undefined {
     : undefined;
 }
 
-export function SceneNavigator(): ReactElement {
+interface Props {
+  /** Pass false to start on Home even when an analysis is pending. */
+  shouldRestoreAnalysis: boolean;
+}
+
+export function SceneNavigator({shouldRestoreAnalysis}: Props): ReactElement {
   const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
-  const pendingAnalysisId = useAppSelector(
-    state => selectPendingAnalysis(state)?.id,
+  const pendingAnalysisId = useAppSelector(state =>
+    shouldRestoreAnalysis ? selectPendingAnalysis(state)?.id : undefined,
   );
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (

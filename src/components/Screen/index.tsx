@@ -8,12 +8,15 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createFadeStops, GradientFill} from 'components/GradientFill';
+import {GradientFill} from 'components/GradientFill';
 import {colors, layout, spacing} from 'theme';
 
 import {styles} from './styles';
 
-const EDGE_FADE_STOPS = createFadeStops(colors.screenBackground);
+const EDGE_FADE_STOPS = [
+  {offset: 0.2, color: colors.screenBackground},
+  {offset: 1, color: colors.screenBackground, opacity: 0},
+];
 
 interface Props {
   header?: ReactNode;
@@ -23,6 +26,8 @@ interface Props {
   isScrollable?: boolean;
   /** Fades content out where it scrolls under the header and the footer. */
   hasEdgeFades?: boolean;
+  /** The content's bottom padding equals it, so the last item can scroll clear. */
+  bottomFadeHeight?: number;
   /** Pass false to draw the content under the status bar. */
   hasTopInset?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -35,6 +40,7 @@ export function Screen({
   footer,
   isScrollable = true,
   hasEdgeFades = isScrollable,
+  bottomFadeHeight = spacing.medium,
   hasTopInset = true,
   contentStyle,
   children,
@@ -56,7 +62,11 @@ export function Screen({
             alwaysBounceVertical={false}
             scrollEventThrottle={16}
             onScroll={onScroll}
-            contentContainerStyle={[styles.content, contentStyle]}>
+            contentContainerStyle={[
+              styles.content,
+              {paddingBottom: bottomFadeHeight},
+              contentStyle,
+            ]}>
             {children}
           </ScrollView>
         ) : (
@@ -72,7 +82,7 @@ export function Screen({
           />
         )}
         {hasEdgeFades && (
-          <View style={styles.bottomFade}>
+          <View style={[styles.bottomFade, {height: bottomFadeHeight}]}>
             <GradientFill direction="up" stops={EDGE_FADE_STOPS} />
           </View>
         )}

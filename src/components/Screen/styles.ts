@@ -19,7 +19,6 @@ export const styles = StyleSheet.create({
     position: 'absolute',
     bottom: 0,
     width: '100%',
-    height: spacing.medium,
     pointerEvents: 'none',
   },
   footer: {

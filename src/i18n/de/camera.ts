@@ -1,5 +1,5 @@
 export const camera = {
-  framingHint: 'Füße und Schläger bleiben im Rahmen',
+  framingHint: 'Füße und Schläger im Rahmen',
   interrupted: 'Aufnahme unterbrochen. Versuch es noch einmal.',
   status: {
     idle: 'Ein Schlag, {{minSeconds}} bis {{maxSeconds}} Sekunden',

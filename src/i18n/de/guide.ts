@@ -23,7 +23,7 @@ export const guide = {
       right: 'Mit Blick zum Netz steht das Handy schräg rechts vor dir',
     },
   },
-  angle: {title: '45° vor dir', caption: 'zur Schlagseite'},
+  angle: {title: '45° vor dir', caption: 'Schlagseite'},
   distance: {title: '4–6 m', caption: 'Abstand'},
   height: {title: 'Hüfthöhe', caption: 'hochkant'},
   light: {
@@ -33,8 +33,7 @@ export const guide = {
   feed: {
     waist: 'Leichtes Zuspiel auf Hüfthöhe',
     chest: 'Leichtes Zuspiel auf Brusthöhe',
-    lob: 'Lass dir einen Lob zuspielen',
-    caption: 'Ein Schlag, aus der Grundstellung.',
+    lob: 'Zuspiel: ein leichter Lob',
   },
   import: 'Import',
   record: 'Filmen',

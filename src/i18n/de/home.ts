@@ -2,7 +2,7 @@ export const home = {
   newAnalysis: 'Neue Analyse',
   firstStroke: {
     title: 'Film deinen ersten Schlag',
-    caption: 'Du bekommst einen Score und einen klaren Tipp.',
+    caption: 'Hol dir einen Score und einen Tipp.',
   },
   notAnalysed: 'Noch nicht analysiert',
   improved: 'Verbessert',

@@ -1,5 +1,5 @@
 export const onboarding = {
-  title: 'Ein Schlag.\nEin Score. Ein Tipp.',
+  title: 'Ein Schlag.\nEin Score. Ein\u00A0Tipp.',
   armQuestion: 'Welcher ist dein Schlagarm?',
   privacyTitle: 'Deine Clips bleiben bei dir',
   privacyCaption: 'Kein Konto. Kein Upload. Läuft offline.',

@@ -31,10 +31,9 @@ export const guide = {
     caption: 'Keep the sun behind the phone.',
   },
   feed: {
-    waist: 'Hit an easy ball at waist height',
-    chest: 'Hit an easy ball at chest height',
-    lob: 'Have someone feed an easy lob',
-    caption: 'One stroke, from the ready position.',
+    waist: 'Hit an easy ball at waist\u00A0height',
+    chest: 'Hit an easy ball at chest\u00A0height',
+    lob: 'Ask for an easy lob',
   },
   import: 'Import',
   record: 'Record',

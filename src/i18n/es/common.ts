@@ -9,7 +9,7 @@ export const common = {
   reference: 'Referencia',
   best: 'Récord',
   latest: 'Último',
-  clipsStayPrivate: 'Tus vídeos no salen de este móvil',
+  clipsStayPrivate: 'Tus vídeos no salen del móvil',
   storageFull:
     'No queda espacio en tu móvil. Libera un poco y vuelve a intentarlo.',
   saveFailed: 'No se ha podido guardar. Vuelve a intentarlo.',

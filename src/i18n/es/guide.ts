@@ -34,7 +34,6 @@ export const guide = {
     waist: 'Pide una bola fácil a la cintura',
     chest: 'Pide una bola fácil al pecho',
     lob: 'Pide un globo fácil',
-    caption: 'Un golpe, desde la posición de espera.',
   },
   import: 'Importar',
   record: 'Grabar',

@@ -1,5 +1,5 @@
 export const onboarding = {
-  title: 'Un golpe. Una nota.\nUn consejo.',
+  title: 'Un golpe. Una\u00A0nota.\nUn consejo.',
   armQuestion: '¿Con qué brazo juegas?',
   privacyTitle: 'Tus vídeos se quedan en tu móvil',
   privacyCaption: 'Sin cuenta, sin subir nada, sin conexión.',

@@ -18,6 +18,8 @@ import {StrokeCard} from './stroke-card';
 import {styles} from './styles';
 import {useHomeViewModel} from './useHomeViewModel';
 
+const LONG_LIST_FADE_HEIGHT = 36;
+
 export function HomeScene({navigation}: SceneProps<'Home'>): ReactElement {
   const {t} = useTranslation();
   const viewModel = useHomeViewModel();
@@ -47,6 +49,7 @@ export function HomeScene({navigation}: SceneProps<'Home'>): ReactElement {
           onPress={openStrokePicker}
         />
       }
+      bottomFadeHeight={focusNext ? LONG_LIST_FADE_HEIGHT : undefined}
       contentStyle={styles.content}
       onScroll={viewModel.handleScroll}>
       {viewModel.unreadableCount > 0 && (

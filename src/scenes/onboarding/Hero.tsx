@@ -12,10 +12,7 @@ import {Text} from 'components/Text';
 import type {Handedness} from 'features/strokes';
 import {colors} from 'theme';
 
-import {styles} from './styles';
-
-/** A wider crop of the image would cut off the racket and the feet. */
-const MAX_IMAGE_ASPECT_RATIO = 0.9;
+import {MAX_IMAGE_ASPECT_RATIO, styles} from './styles';
 
 const EDGE_FADE_STOPS: GradientStop[] = [
   {offset: 0, color: colors.screenBackground},
@@ -32,19 +29,36 @@ export function Hero({handedness}: Props): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
-  const imageWidth = Math.min(size.width, size.height * MAX_IMAGE_ASPECT_RATIO);
+  // On a short screen the image shrinks and moves below the logo.
+  const isShort = size.width > size.height * MAX_IMAGE_ASPECT_RATIO;
   return (
     <View style={styles.hero} onLayout={handleLayout}>
-      <View style={[styles.heroImage, {width: imageWidth}]}>
+      <View
+        style={[
+          styles.heroImage,
+          isShort
+            ? [styles.shortHeroImage, {marginTop: insets.top}]
+            : styles.fullHeroImage,
+        ]}>
         <PlayerImage source={IMAGES.onboarding} handedness={handedness} />
-        <GradientFill direction="down" stops={EDGE_FADE_STOPS} />
-        {imageWidth < size.width && (
-          <GradientFill direction="right" stops={EDGE_FADE_STOPS} />
+        <GradientFill
+          direction="down"
+          stops={EDGE_FADE_STOPS}
+          style={styles.edgeFade}
+        />
+        {isShort && (
+          <GradientFill
+            direction="right"
+            stops={EDGE_FADE_STOPS}
+            style={styles.edgeFade}
+          />
         )}
       </View>
       <View style={[styles.brand, {marginTop: insets.top}]}>
         <Logo size={32} />
-        <Text variant="messageTitle">{t('common.appName')}</Text>
+        <Text variant="messageTitle" allowFontScaling={false}>
+          {t('common.appName')}
+        </Text>
       </View>
     </View>
   );

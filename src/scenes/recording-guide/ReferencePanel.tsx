@@ -17,6 +17,17 @@ import {layout} from 'theme';
 
 import {styles} from './styles';
 
+/** The ball that each stroke's criteria assume. */
+const BALL_FEEDS: Record<StrokeId, 'waist' | 'chest' | 'lob'> = {
+  forehand: 'waist',
+  backhand: 'waist',
+  fh_volley: 'chest',
+  bh_volley: 'chest',
+  bandeja: 'lob',
+  vibora: 'lob',
+  kick_smash: 'lob',
+};
+
 interface Props {
   strokeId: StrokeId;
   isMirrored: boolean;
@@ -31,6 +42,12 @@ export function ReferencePanel({strokeId, isMirrored}: Props): ReactElement {
         <Overline label={t('common.reference')} />
         <Text variant="messageTitle">{t('guide.reference.title')}</Text>
         <Text color="contentSecondary">{t('guide.reference.caption')}</Text>
+        <View style={layout.row}>
+          <Icon name="tennis-ball" size={18} />
+          <Text variant="chipLabel" style={layout.shrink}>
+            {t(`guide.feed.${BALL_FEEDS[strokeId]}`)}
+          </Text>
+        </View>
       </View>
     </Panel>
   );

@@ -6,25 +6,13 @@ import {HeaderBar} from 'components/HeaderBar';
 import {PrimaryButton} from 'components/PrimaryButton';
 import {Screen} from 'components/Screen';
 import {SecondaryButton} from 'components/SecondaryButton';
-import type {StrokeId} from 'features/strokes';
 import type {SceneProps} from 'scenes/routes';
 
+import {LightingTip} from './LightingTip';
 import {PlacementDiagram} from './placement-diagram';
 import {ReferencePanel} from './ReferencePanel';
 import {styles} from './styles';
-import {TipCard} from './TipCard';
 import {useRecordingGuideViewModel} from './useRecordingGuideViewModel';
-
-/** The ball that each stroke's criteria assume. */
-const BALL_FEEDS: Record<StrokeId, 'waist' | 'chest' | 'lob'> = {
-  forehand: 'waist',
-  backhand: 'waist',
-  fh_volley: 'chest',
-  bh_volley: 'chest',
-  bandeja: 'lob',
-  vibora: 'lob',
-  kick_smash: 'lob',
-};
 
 export function RecordingGuideScene({
   route,
@@ -59,16 +47,7 @@ export function RecordingGuideScene({
         isMirrored={viewModel.handedness === 'left'}
       />
       <PlacementDiagram strokeId={strokeId} handedness={viewModel.handedness} />
-      <TipCard
-        icon="white-balance-sunny"
-        title={t('guide.light.title')}
-        caption={t('guide.light.caption')}
-      />
-      <TipCard
-        icon="tennis-ball"
-        title={t(`guide.feed.${BALL_FEEDS[strokeId]}`)}
-        caption={t('guide.feed.caption')}
-      />
+      <LightingTip />
     </Screen>
   );
 }

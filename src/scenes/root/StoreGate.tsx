@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Provider} from 'react-redux';
 
 import {selectSettings, useAppSelector, useAppStoreLoader} from 'data';
@@ -38,11 +38,12 @@ export function StoreGate(): ReactElement | null {
 
 function LoadedApp(): ReactElement {
   const language = useAppSelector(state => selectSettings(state).language);
+  const [hasRecovered, setHasRecovered] = useState(false);
   useEntitlementRefresh();
   return (
     <UiProviders languageSetting={language}>
-      <ErrorBoundary>
-        <SceneNavigator />
+      <ErrorBoundary onReset={() => setHasRecovered(true)}>
+        <SceneNavigator shouldRestoreAnalysis={!hasRecovered} />
       </ErrorBoundary>
       <SaveErrorNotice />
     </UiProviders>

@@ -30,6 +30,8 @@ beforeEach(async () => {
   await pressButton('Record');
 });
 
+afterEach(() => act(async () => camera.endRecording('cancelled')));
+
 it('enables Stop after 3 s', async () => {
   await pressButton('Start recording');
 

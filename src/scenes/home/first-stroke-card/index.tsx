@@ -8,7 +8,6 @@ import {Panel} from 'components/Panel';
 import {PlayerImage} from 'components/PlayerImage';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {useHandedness} from 'scenes/shared/useHandedness';
 import {colors} from 'theme';
 
 import {styles} from './styles';
@@ -21,7 +20,7 @@ interface Props {
 
 export function FirstStrokeCard({onPress}: Props): ReactElement {
   const {t} = useTranslation();
-  const {handedness} = useHandedness();
+
   return (
     <Touchable
       aria-label={t('home.firstStroke.title')}
@@ -29,7 +28,8 @@ export function FirstStrokeCard({onPress}: Props): ReactElement {
       onPress={onPress}>
       <Panel isPadded={false}>
         <View style={styles.image}>
-          <PlayerImage source={IMAGES.firstStroke} handedness={handedness} />
+          {/* Mirroring would move the player behind the text. */}
+          <PlayerImage source={IMAGES.firstStroke} handedness="right" />
           <GradientFill
             direction="right"
             stops={IMAGE_FADE_STOPS}

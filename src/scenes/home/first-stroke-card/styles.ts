@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   image: {position: 'absolute', top: 0, right: 0, bottom: 0, width: '60%'},
   imageFade: {width: '45%', marginLeft: -1},
   text: {
-    width: '50%',
+    width: '52%',
     minHeight: 140,
     justifyContent: 'center',
     gap: spacing.small,

@@ -1,26 +1,25 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CaptionedTitle} from 'components/CaptionedTitle';
-import {Icon, type IconName} from 'components/Icon';
+import {Icon} from 'components/Icon';
 import {Panel} from 'components/Panel';
 import {layout} from 'theme';
 
 import {styles} from './styles';
 
-interface Props {
-  icon: IconName;
-  title: string;
-  caption: string;
-}
-
-export function TipCard({icon, title, caption}: Props): ReactElement {
+export function LightingTip(): ReactElement {
+  const {t} = useTranslation();
   return (
     <Panel size="card" style={styles.tipCard}>
       <View style={[layout.center, styles.tipIcon]}>
-        <Icon name={icon} />
+        <Icon name="white-balance-sunny" />
       </View>
-      <CaptionedTitle title={title} caption={caption} />
+      <CaptionedTitle
+        title={t('guide.light.title')}
+        caption={t('guide.light.caption')}
+      />
     </Panel>
   );
 }
