@@ -79,13 +79,22 @@ export const BANDEJA_FAULTS: Record<string, Fault> = {
     criterionId: 'contact_elbow_angle',
     direction: 'too_low',
     offsets: {
-      drive: {racketArm: {elbow: -26, elevation: -6}},
-      contact: {
-        racketArm: {elbow: -58, elevation: -16, twist: 22, azimuth: -8},
-        wrist: {extension: 14},
+      drive: {
+        racketArm: {azimuth: -10, elevation: 7, twist: 29, elbow: -31},
+        wrist: {pronation: -39, extension: 20, deviation: -2},
       },
-      extension: {racketArm: {elbow: -54, elevation: -14, twist: -14}},
-      finish: {racketArm: {elbow: -12}},
+      contact: {
+        racketArm: {azimuth: -19, elevation: 14, twist: 53, elbow: -57},
+        wrist: {pronation: -71, extension: 37, deviation: -4},
+      },
+      extension: {
+        racketArm: {azimuth: -15, elevation: 11, twist: 42, elbow: -46},
+        wrist: {pronation: -57, extension: 30, deviation: -3},
+      },
+      finish: {
+        racketArm: {azimuth: -3, elevation: 2, twist: 8, elbow: -9},
+        wrist: {pronation: -11, extension: 6},
+      },
     },
   },
 };

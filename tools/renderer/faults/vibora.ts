@@ -75,12 +75,18 @@ export const VIBORA_FAULTS: Record<string, Fault> = {
     criterionId: 'contact_elbow_angle',
     direction: 'too_low',
     offsets: {
-      drive: {racketArm: {elbow: -22, elevation: -8}},
-      contact: {
-        racketArm: {elbow: -56, elevation: -18, twist: 26, azimuth: -10},
-        wrist: {extension: 14},
+      drive: {
+        racketArm: {azimuth: -2, elevation: -17, twist: 3, elbow: -25},
+        wrist: {pronation: -2, extension: 4},
       },
-      extension: {racketArm: {elbow: -54, elevation: -14}},
+      contact: {
+        racketArm: {azimuth: -6, elevation: -37, twist: 6, elbow: -56},
+        wrist: {pronation: -4, extension: 8, deviation: -3},
+      },
+      extension: {
+        racketArm: {azimuth: -4, elevation: -30, twist: 5, elbow: -45},
+        wrist: {pronation: -3, extension: 6, deviation: -2},
+      },
     },
   },
 };

@@ -11,9 +11,14 @@ async function renderFrames({
   timesSeconds: number[];
 }): Promise<void> {
   const compositor = new Compositor(shot, await Stage.loadShot(shot));
+  // Each frame is rendered while the previous one is in transfer.
+  let transfer = Promise.resolve();
   for (const timeSeconds of timesSeconds) {
-    await sendData(compositor.renderFrame(timeSeconds).data);
+    const {data} = compositor.renderFrame(timeSeconds);
+    await transfer;
+    transfer = sendData(data);
   }
+  await transfer;
 }
 
 exposeFunctions({renderFrames});
