@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import type {FakeBillingOptions} from '../../../dev/fakeBilling';
 import {createFakeServices} from '../../../dev/fakeServices';
-import {pressButton} from '../../../dev/testing/interactions';
+import {openRecordingGuide} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
@@ -36,8 +36,7 @@ it('shows a legacy buyer no badge and no Paywall', async () => {
   await renderWithPurchase('legacy');
   expect(screen.queryByText(/free left|^Pro$/)).toBeNull();
 
-  await pressButton('New analysis');
-  await pressButton('Film my stroke');
+  await openRecordingGuide();
 
   expect(screen.getByRole('button', {name: 'Record'})).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 export const paywall = {
   overline: 'Palascope Pro',
-  title: 'Analysen ohne Limit',
-  quotaExhausted: 'Deine {{limit}} Gratis-Analysen sind aufgebraucht.',
+  title: 'Analysen ohne\u00A0Limit',
+  quotaExhausted: '{{limit}} Gratis-Analysen sind aufgebraucht.',
   quotaRemaining_one: 'Du hast noch {{count}} Analyse gratis.',
   quotaRemaining_other: 'Du hast noch {{count}} Analysen gratis.',
   benefit: {
@@ -12,12 +12,12 @@ export const paywall = {
   planGroup: 'Abo',
   yearly: {
     name: 'Jahresabo',
-    billing: 'Jährliche Zahlung',
+    billing: 'Jährlich zahlen',
     period: 'pro Jahr',
   },
   monthly: {
     name: 'Monatsabo',
-    billing: 'Monatliche Zahlung',
+    billing: 'Monatlich zahlen',
     period: 'pro Monat',
   },
   trial: {
@@ -65,7 +65,7 @@ export const paywall = {
     },
     nothingToRestore: {
       title: 'Nichts wiederherzustellen',
-      detail: 'Dieses Store-Konto hat keinen aktiven Kauf.',
+      detail: 'Kein aktiver Kauf im Store-Konto.',
     },
     restoreCancelled: {
       title: 'Wiederherstellen abgebrochen',

@@ -53,7 +53,7 @@ export const paywall = {
     },
     pending: {
       title: 'Waiting for approval',
-      detail: 'Pro starts as soon as the store confirms the payment.',
+      detail: 'Pro starts once the store confirms it.',
     },
     cancelled: {
       title: 'Purchase cancelled',
@@ -65,7 +65,7 @@ export const paywall = {
     },
     nothingToRestore: {
       title: 'Nothing to restore',
-      detail: 'This store account has no active purchase.',
+      detail: 'The store found no active purchase.',
     },
     restoreCancelled: {
       title: 'Restore cancelled',

@@ -6,7 +6,7 @@ export const paywall = {
   quotaRemaining_other: 'Te quedan {{count}} análisis gratis.',
   benefit: {
     strokes: 'Los siete golpes, cuando quieras',
-    fix: 'Una corrección clara en cada vídeo',
+    fix: 'Una corrección clara por vídeo',
     trend: 'Tu evolución, siempre a la vista',
   },
   planGroup: 'Plan',
@@ -65,7 +65,7 @@ export const paywall = {
     },
     nothingToRestore: {
       title: 'No hay nada que restaurar',
-      detail: 'Esta cuenta de la tienda no tiene compras activas.',
+      detail: 'No hay compras activas en la tienda.',
     },
     restoreCancelled: {
       title: 'Restauración cancelada',

@@ -24,8 +24,9 @@ export function PaywallScene({
   const viewModel = usePaywallViewModel();
   const {height, fontScale} = useWindowDimensions();
   const isCompact = height / fontScale < REGULAR_LAYOUT_MIN_HEIGHT;
-  // The compact layout fits either the benefits or a notice.
-  const areBenefitsVisible = !isCompact || viewModel.notice === null;
+  // A notice replaces the benefits where it would otherwise overflow the card.
+  const areBenefitsHidden =
+    viewModel.notice !== null && (isCompact || viewModel.isPurchaseAvailable);
 
   return (
     <Screen isScrollable={false} contentStyle={styles.screen}>
@@ -41,7 +42,7 @@ export function PaywallScene({
               remainingFreeAnalyses={viewModel.remainingFreeAnalyses}
               isCompact={isCompact}
             />
-            {areBenefitsVisible && <Benefits isCompact={isCompact} />}
+            {!areBenefitsHidden && <Benefits isCompact={isCompact} />}
             <View
               role="radiogroup"
               aria-label={t('paywall.planGroup')}

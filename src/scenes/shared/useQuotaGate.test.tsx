@@ -1,11 +1,17 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {analyzeClip} from 'features/analysis';
 import {createSubscriptionEntitlement, DAY_MS} from 'features/subscription';
 
 import {createFakeServices} from '../../../dev/fakeServices';
-import {pressButton} from '../../../dev/testing/interactions';
+import {buildAnalysis, buildDoneOutcome} from '../../../dev/testing/builders';
+import {
+  openRecordingGuide,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
+jest.mock('features/analysis/analyzeClip');
 jest.useFakeTimers();
 
 async function openStrokePicker(freeOwnUsed: number) {
@@ -25,8 +31,7 @@ async function openGuideDuringGracePeriod() {
     expiresAtMs,
   );
   await renderApp({services, state: {entitlement, quota: {freeOwnUsed: 2}}});
-  await pressButton('New analysis');
-  await pressButton('Film my stroke');
+  await openRecordingGuide();
   return services;
 }
 
@@ -130,4 +135,15 @@ it('continues an import after a purchase', async () => {
   await pressButton('Start free trial');
 
   expect(clipPicker.pickClip).toHaveBeenCalledTimes(1);
+});
+
+it('continues an interrupted analysis after a purchase', async () => {
+  jest.mocked(analyzeClip).mockResolvedValue(buildDoneOutcome({score: 62}));
+  const pendingAnalysis = {...buildAnalysis(), failure: null, attemptCount: 1};
+  await renderApp({state: {pendingAnalysis, quota: {freeOwnUsed: 2}}});
+  await pressButton('Continue with Pro');
+
+  await pressButton('Start free trial');
+
+  expect(await screen.findByLabelText('Score 62 of 100')).toBeOnTheScreen();
 });

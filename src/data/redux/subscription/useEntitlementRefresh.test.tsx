@@ -1,14 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
-import {AppState, type AppStateStatus} from 'react-native';
+import {screen} from '@testing-library/react-native';
 
+import {emitAppState} from '../../../../dev/testing/interactions';
 import {renderApp} from '../../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
-
-function emitAppState(state: AppStateStatus) {
-  const {calls} = jest.mocked(AppState.addEventListener).mock;
-  return act(async () => calls.forEach(([, listener]) => listener(state)));
-}
 
 it('finds a purchase made elsewhere on return to the foreground', async () => {
   const {services} = await renderApp();

@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
     // Keeps the plans from moving when the prices have loaded.
     minHeight: PRICE_TERMS_HEIGHT,
     justifyContent: 'center',
-    gap: spacing.small,
+    gap: spacing.medium,
     marginBottom: spacing.medium,
   },
   links: {
