@@ -15,7 +15,7 @@ import {recordTrack, type RecordingStatus} from './recordTrack';
 const VIDEO_CONSTRAINTS: MediaTrackConstraints = {
   facingMode: 'environment',
   frameRate: 60,
-  height: 1280,
+  height: 720,
 };
 const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',

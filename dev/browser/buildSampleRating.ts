@@ -30,9 +30,11 @@ export function buildSampleRating(
   score: number,
 ): StrokeRating {
   const measurements = buildMeasurements(strokeId, score);
-  const rating = {...REFERENCES[strokeId].loadRating(), measurements, score};
+  const rating = {...REFERENCES[strokeId].loadRating(), measurements};
   return {
     ...rating,
+    strokeId,
+    score,
     ...selectFeedback(measurements),
     marks: createCriticalMarks(rating),
   };

@@ -1,4 +1,5 @@
 import type {Size} from 'features/analysis';
+import type {RgbaImage} from 'services/imageEncoder';
 
 export function createCanvasContext(
   width: number,
@@ -14,8 +15,9 @@ export function createCanvasContext(
 export function readPixels(
   source: CanvasImageSource,
   {width, height}: Size,
-): ImageData {
+): RgbaImage {
   const context = createCanvasContext(width, height);
   context.drawImage(source, 0, 0, width, height);
-  return context.getImageData(0, 0, width, height);
+  const {data} = context.getImageData(0, 0, width, height);
+  return {width, height, pixels: data};
 }

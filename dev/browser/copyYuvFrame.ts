@@ -57,12 +57,12 @@ function convertRgbaToYuva(pixels: Uint8ClampedArray): void {
 
 function copyThroughCanvas(sample: VideoSample): YuvPicture {
   const {width, height} = sample.visibleRect;
-  const {data} = readPixels(sample.toCanvasImageSource(), {width, height});
-  convertRgbaToYuva(data);
+  const {pixels} = readPixels(sample.toCanvasImageSource(), {width, height});
+  convertRgbaToYuva(pixels);
   return {
     width,
     height,
-    pixels: new Uint8Array(data.buffer),
+    pixels: new Uint8Array(pixels.buffer),
     y: {offset: 0, rowStride: 4 * width, pixelStride: 4},
     // Doubled strides subsample the chroma to 4:2:0.
     u: {offset: 1, rowStride: 8 * width, pixelStride: 8},

@@ -24,7 +24,7 @@ export async function recordTrack(
   });
   output.addVideoTrack(
     new MediaStreamVideoTrackSource(track, {
-      codec: 'vp9',
+      codec: 'avc',
       bitrate: QUALITY_VERY_HIGH,
     }),
   );

@@ -1,8 +1,9 @@
 import {ANALYSES_DIRECTORY} from 'data/repositories/analysisFiles';
+import {STATE_KEY} from 'data/repositories/storedData';
 import type {AnalysisFailure, PendingAnalysis} from 'features/history';
 import type {Services} from 'services';
 
-import {STATE_KEY, storeState} from '../testing/seedStorage';
+import {storeState} from '../testing/seedStorage';
 import type {PreviewOptions} from './previewOptions';
 import {storeSampleClip, storeSampleHistory} from './sampleHistory';
 

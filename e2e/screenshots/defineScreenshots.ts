@@ -1,0 +1,53 @@
+import {join} from 'node:path';
+
+import type {Page} from '@playwright/test';
+
+import {test} from '../fixtures';
+import type {PreviewApp} from '../support/PreviewApp';
+
+const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
+/** Longer than the app's longest entrance animation. */
+const SETTLE_DURATION_MS = 1000;
+const DEVICES = {
+  en: {locale: 'en-GB', viewport: {width: 390, height: 844}},
+  de: {locale: 'de-DE', viewport: {width: 360, height: 640}},
+};
+
+type SaveScreenshot = (name: string) => Promise<void>;
+
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('video')].every(
+      video => video.readyState >= video.HAVE_CURRENT_DATA && !video.seeking,
+    ),
+  );
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+}
+
+/** Defines one test per device that opens `url` and runs `captureFlow`. */
+export function defineScreenshots(
+  title: string,
+  url: string,
+  captureFlow: (
+    app: PreviewApp,
+    saveScreenshot: SaveScreenshot,
+  ) => Promise<void>,
+): void {
+  for (const [language, device] of Object.entries(DEVICES)) {
+    test.describe(language, () => {
+      test.use({...device, deviceScaleFactor: 2});
+
+      test(title, async ({app, page}) => {
+        await page.goto(url);
+        await page.getByRole('button').first().waitFor();
+        await captureFlow(app, async name => {
+          await waitUntilSettled(page);
+          await page.screenshot({
+            path: join(OUTPUT_DIRECTORY, language, `${name}.png`),
+          });
+        });
+      });
+    });
+  }
+}
