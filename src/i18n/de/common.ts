@@ -12,5 +12,4 @@ export const common = {
   clipsStayPrivate: 'Clips bleiben auf diesem Handy',
   storageFull:
     'Der Speicher deines Handys ist voll. Schaff Platz und versuch es noch einmal.',
-  saveFailed: 'Das Speichern hat nicht geklappt. Versuch es noch einmal.',
 };

@@ -12,5 +12,4 @@ export const common = {
   clipsStayPrivate: 'Clips never leave this phone',
   storageFull:
     'Your phone’s storage is full. Free up some space and try again.',
-  saveFailed: 'That couldn’t be saved. Please try again.',
 };

@@ -12,5 +12,4 @@ export const common = {
   clipsStayPrivate: 'Tus vídeos no salen del móvil',
   storageFull:
     'No queda espacio en tu móvil. Libera un poco y vuelve a intentarlo.',
-  saveFailed: 'No se ha podido guardar. Vuelve a intentarlo.',
 };

@@ -1,15 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Animated, {
-  useReducedMotion,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, {type DerivedValue} from 'react-native-reanimated';
 
 import {REFERENCES} from 'assets/references';
 import {useSelectionStyle} from 'components/hooks/useSelectionStyle';
 import {Panel} from 'components/Panel';
-import {PlayerImage} from 'components/PlayerImage';
 import {RadioMark} from 'components/RadioMark';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -35,9 +31,7 @@ export function StrokeTile({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {handedness} = useHandedness();
-  const isMotionReduced = useReducedMotion();
   const selectionStyle = useSelectionStyle(isSelected);
-  const {still, previewSheet} = REFERENCES[strokeId];
   const strokeName = t(`strokes.name.${strokeId}`);
   return (
     <Touchable
@@ -48,15 +42,11 @@ export function StrokeTile({
       style={layout.fill}>
       <Panel size="card" isPadded={false} style={styles.tile}>
         <View style={styles.preview}>
-          {isMotionReduced ? (
-            <PlayerImage source={still} handedness={handedness} />
-          ) : (
-            <SpriteLoop
-              sheet={previewSheet}
-              frameIndex={frameIndex}
-              isMirrored={handedness === 'left'}
-            />
-          )}
+          <SpriteLoop
+            sheet={REFERENCES[strokeId].previewSheet}
+            frameIndex={frameIndex}
+            isMirrored={handedness === 'left'}
+          />
         </View>
         <View style={styles.labelBar}>
           <Animated.View
