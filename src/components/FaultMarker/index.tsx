@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import Svg, {Circle, Path} from 'react-native-svg';
 
 import {Text} from 'components/Text';
 import type {FrameKeypoints, Measurement, Size} from 'features/analysis';
@@ -10,12 +9,8 @@ import type {Handedness} from 'features/strokes';
 import {useFeedback} from 'i18n/useFeedback';
 import {colors, layout} from 'theme';
 
-import {formatPoint} from '../svgPath';
-import {
-  computeMarkerGeometry,
-  formatArc,
-  positionLabel,
-} from './markerGeometry';
+import {computeMarkerGeometry, positionLabel} from './markerGeometry';
+import {MarkerShapes} from './MarkerShapes';
 import {styles} from './styles';
 
 interface Props {
@@ -44,48 +39,16 @@ export function FaultMarker({
     handedness,
     pictureLayout,
   );
-  const {center, rayPoints} = geometry;
-  const arc = rayPoints && formatArc(center, rayPoints);
   const isPositive = isOnTarget(measurement);
-  const lineColor = isPositive ? colors.positiveText : colors.accentText;
   const fillColor = isPositive ? colors.positiveText : colors.accentFill;
 
   return (
     <>
-      <Svg width="100%" height="100%" style={layout.overlay}>
-        {arc && (
-          <>
-            <Path
-              d={`${arc}L${formatPoint(center)}Z`}
-              fill={fillColor}
-              fillOpacity={0.35}
-            />
-            <Path
-              d={arc}
-              fill="none"
-              stroke={lineColor}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-            />
-          </>
-        )}
-        <Circle
-          cx={center.x}
-          cy={center.y}
-          r={16}
-          fill={fillColor}
-          fillOpacity={0.35}
-        />
-        <Circle
-          testID="fault-marker"
-          cx={center.x}
-          cy={center.y}
-          r={8.5}
-          fill={fillColor}
-          stroke={colors.contentPrimary}
-          strokeWidth={2.5}
-        />
-      </Svg>
+      <MarkerShapes
+        geometry={geometry}
+        fillColor={fillColor}
+        lineColor={isPositive ? colors.positiveText : colors.accentText}
+      />
       {hasLabel && !isHeightMeasurement(measurement) && (
         <View
           style={[

@@ -30,11 +30,25 @@ it('spans the racket angle between the shaft and the horizontal', () => {
   ]);
 });
 
-it('draws no arc for a height', () => {
+it('shows a turn by the shoulder line instead of an arc', () => {
   expect(
-    computeMarkerGeometry(buildFrame(), 'contact_height_ratio', 'right', LAYOUT)
-      .rayPoints,
-  ).toBeNull();
+    computeMarkerGeometry(buildFrame(), 'torso_rotation', 'right', LAYOUT),
+  ).toMatchObject({
+    center: {x: 420, y: 370},
+    guideEnd: {x: 580, y: 370},
+    rayPoints: null,
+  });
+});
+
+it('shows a height by a level line to the body', () => {
+  const {center, guideEnd} = computeMarkerGeometry(
+    buildFrame(),
+    'contact_height_ratio',
+    'right',
+    LAYOUT,
+  );
+
+  expect(guideEnd).toEqual({x: 500, y: center.y});
 });
 
 it.each([
@@ -55,7 +69,6 @@ it.each([
 ])('positions the label %s', (_, x, expectedPosition) => {
   const geometry = {
     center: {x, y: 100},
-    rayPoints: null,
     outwardDirection: {x: -1, y: 0},
   };
 

@@ -20,11 +20,13 @@ const LABEL_MARGIN = 6;
 const MIN_ARC_RADIUS = 20;
 const MAX_ARC_RADIUS = 30;
 
-interface MarkerGeometry {
+export interface MarkerGeometry {
   /** The marked keypoint, in viewport points. */
   center: Point;
   /** One point on each ray of the measured angle; null for heights and turns. */
   rayPoints: [Point, Point] | null;
+  /** The end of the dashed line that shows a turn or a height; null for angles. */
+  guideEnd: Point | null;
   /** Unit vector from `center` away from the body. */
   outwardDirection: Point;
 }
@@ -46,8 +48,10 @@ export function computeMarkerGeometry(
   const [firstDirection, secondDirection] = [first, second].map(point =>
     computeDirection(center, point),
   );
+  const guideKeypoint = findGuideKeypoint(frame, metric, handedness);
   return {
     center,
+    guideEnd: guideKeypoint && projectKeypoint(guideKeypoint, layout),
     rayPoints: rayKeypoints && [first, second],
     outwardDirection: computeDirection(
       movePoint(firstDirection, secondDirection, 1),
@@ -85,6 +89,21 @@ function findRayKeypoints(
   }
 }
 
+/** A turn is shown by the shoulder line, a height by a level line to the body. */
+function findGuideKeypoint(
+  frame: FrameKeypoints,
+  metric: Metric,
+  handedness: Handedness,
+): Point | null {
+  const {leftShoulder, rightShoulder, nose} = frame.joints;
+  if (metric === 'torso_rotation') {
+    return handedness === 'right' ? leftShoulder : rightShoulder;
+  }
+  return metric === 'contact_height_ratio'
+    ? {x: nose.x, y: locateMetric(frame, metric, handedness).y}
+    : null;
+}
+
 /** Returns the path data of the shorter arc between two rays from `center`. */
 export function formatArc(center: Point, rayPoints: [Point, Point]): string {
   const rayLengths = rayPoints.map(({x, y}) =>
@@ -103,7 +122,10 @@ export function formatArc(center: Point, rayPoints: [Point, Point]): string {
 
 /** Returns the value label's top left corner: beside the marker, inside `viewport`. */
 export function positionLabel(
-  {center, outwardDirection}: MarkerGeometry,
+  {
+    center,
+    outwardDirection,
+  }: Pick<MarkerGeometry, 'center' | 'outwardDirection'>,
   viewport: Size,
 ): {left: number; top: number} {
   const {width, height} = LABEL_SIZE;

@@ -1,6 +1,8 @@
 import type {Measurement, StrokeRating} from 'features/analysis';
 import type {CriterionId} from 'features/strokes';
 
+const MIN_NEAR_MISS_SUB_SCORE = 80;
+
 /** Returns undefined when the criterion could not be measured. */
 export function findMeasurement(
   rating: StrokeRating,
@@ -19,6 +21,13 @@ export function compareWithTarget(
 
 export function isOnTarget(measurement: Measurement): boolean {
   return compareWithTarget(measurement.value, measurement) === 0;
+}
+
+/** The value misses its target by too little to be described as a visible fault. */
+export function isNearMiss(measurement: Measurement): boolean {
+  return (
+    !isOnTarget(measurement) && measurement.subScore >= MIN_NEAR_MISS_SUB_SCORE
+  );
 }
 
 /** Heights are shown in body terms, all other metrics in degrees. */

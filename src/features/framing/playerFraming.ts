@@ -17,7 +17,7 @@ import {
 } from './pictureLayout';
 
 /** Fraction of the longer side. Keypoints stop at the eyes and the ankles. */
-const MARGIN_FRACTION = 0.11;
+const MARGIN_FRACTION = 0.12;
 
 /** Zooming in by up to this factor removes only margin, never a keypoint. */
 const MAX_COVER_ZOOM = 1.15;

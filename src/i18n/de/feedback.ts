@@ -12,6 +12,11 @@ export const feedback = {
     vibora,
     kick_smash: kickSmash,
   },
+  nearMissReason: {
+    preparation: 'Beim Ausholen fehlt nur wenig zum Ziel.',
+    contact: 'Im Treffpunkt fehlt nur wenig zum Ziel.',
+    follow_through: 'Im Ausschwung fehlt nur wenig zum Ziel.',
+  },
   fineTuningReason:
     'Alle Messwerte liegen im Ziel. Dieser ist am nächsten am Rand.',
   fineTuning: {

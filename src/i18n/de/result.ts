@@ -1,7 +1,7 @@
 export const result = {
   scale: 'von 100',
   scoreLabel: 'Score {{score}} von 100',
-  newBest: 'Neuer Rekord',
+  newBest: 'Rekord!',
   upFrom: 'vorher {{score}}',
   downFrom: 'vorher {{score}}',
   unchanged: 'wie vorher',

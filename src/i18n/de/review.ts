@@ -7,7 +7,7 @@ export const review = {
     follow_through: 'Ausschwung',
   },
   frameCounter: 'Bild {{number}} / {{total}}',
-  faultCounter: '{{number}} von {{total}}',
+  faultCounter: '{{number}}/{{total}}',
   markerLabel: 'Kritische Stelle {{number}} von {{total}}, {{phase}}',
   offTarget: '{{metric}}: {{value}}. Ziel: {{target}}.',
   onTarget: '{{metric}}: {{value}}. Passt.',

@@ -12,6 +12,11 @@ export const feedback = {
     vibora,
     kick_smash: kickSmash,
   },
+  nearMissReason: {
+    preparation: 'Almost there: just off target as you prepare.',
+    contact: 'Almost there: just off target at contact.',
+    follow_through: 'Almost there: just off target as you finish.',
+  },
   fineTuningReason:
     'Everything we measured is on target. This is closest to the edge.',
   fineTuning: {

@@ -12,6 +12,11 @@ export const feedback = {
     vibora,
     kick_smash: kickSmash,
   },
+  nearMissReason: {
+    preparation: 'Te falta muy poco en el armado.',
+    contact: 'Te falta muy poco en el impacto.',
+    follow_through: 'Te falta muy poco en la terminación.',
+  },
   fineTuningReason:
     'Todo lo medido está en el objetivo. Esto es lo más cercano al límite.',
   fineTuning: {
@@ -67,7 +72,7 @@ export const feedback = {
     elbow_angle: 'Codo',
     torso_rotation: 'Giro de hombros',
   },
-  range: '{{min}} a {{max}}',
+  range: 'de {{min}} a {{max}}',
   height: {
     shin: {value: 'altura de la espinilla', rangeEnd: 'espinilla'},
     knee: {value: 'altura de la rodilla', rangeEnd: 'rodilla'},
@@ -81,10 +86,10 @@ export const feedback = {
     eyes: {value: 'altura de los ojos', rangeEnd: 'ojos'},
     crown: {value: 'altura de la coronilla', rangeEnd: 'coronilla'},
     justOverhead: {
-      value: 'justo sobre la cabeza',
-      rangeEnd: 'justo sobre la cabeza',
+      value: 'sobre la cabeza',
+      rangeEnd: 'sobre la cabeza',
     },
-    overhead: {value: 'sobre la cabeza', rangeEnd: 'un palmo sobre la cabeza'},
+    overhead: {value: 'bien arriba', rangeEnd: 'bien arriba'},
     highOverhead: {value: 'muy arriba', rangeEnd: 'muy arriba'},
     fullReach: {value: 'alcance máximo', rangeEnd: 'alcance máximo'},
     beyondReach: {value: 'fuera de alcance', rangeEnd: 'fuera de alcance'},

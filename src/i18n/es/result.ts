@@ -1,7 +1,7 @@
 export const result = {
   scale: 'de 100',
   scoreLabel: 'Nota {{score}} de 100',
-  newBest: 'Nuevo récord',
+  newBest: '¡Récord!',
   upFrom: 'subes desde {{score}}',
   downFrom: 'bajas desde {{score}}',
   unchanged: 'igual que antes',

@@ -7,7 +7,7 @@ export const review = {
     follow_through: 'Terminación',
   },
   frameCounter: 'Fotograma {{number}} / {{total}}',
-  faultCounter: '{{number}} de {{total}}',
+  faultCounter: '{{number}}/{{total}}',
   markerLabel: 'Punto crítico {{number}} de {{total}}, {{phase}}',
   offTarget: '{{metric}}: {{value}}. Objetivo: {{target}}.',
   onTarget: '{{metric}}: {{value}}. En el objetivo.',

@@ -144,6 +144,21 @@ it('words a height and its target in body terms', async () => {
   expect(screen.getByText('Target: thigh to waist')).toBeOnTheScreen();
 });
 
+it.each([
+  [79, 'Your legs are too straight at contact.'],
+  [80, 'Almost there: just off target at contact.'],
+])(
+  'gives for a sub-score of %d the reason "%s"',
+  async (subScore, expectedReason) => {
+    const measurement = buildMeasurement({metric: 'knee_angle', subScore});
+
+    await renderResult({}, {measurements: [measurement]});
+
+    await screen.findByText(/^Target:/);
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  },
+);
+
 it('words the change as fine-tuning when nothing is lost', async () => {
   await renderResult({isFixFineTuning: true});
 

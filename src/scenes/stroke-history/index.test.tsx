@@ -1,4 +1,10 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import type {Analysis} from 'features/history';
 
@@ -85,6 +91,10 @@ it('keeps the analysis when the deletion is cancelled', async () => {
 
   fireEvent(screen.getByLabelText(/^Score 62/), 'longPress');
   await pressDialogButton('Cancel');
+  await waitFor(
+    () => expect(screen.queryByText('Delete this analysis?')).toBeNull(),
+    {timeout: 10_000},
+  );
 
   expect(getRowLabels()).toHaveLength(1);
 });

@@ -62,7 +62,12 @@ export function StrokeHistoryScene({
         data={history}
         keyExtractor={({analysis}) => analysis.id}
         renderItem={({item}) => (
-          <HistoryRow {...item} onDeleteRequest={setDeletionCandidateId} />
+          <HistoryRow
+            {...item}
+            isOpen={item.analysis.id === viewModel.openRowId}
+            onOpenChange={viewModel.setRowOpen}
+            onDeleteRequest={setDeletionCandidateId}
+          />
         )}
         ListHeaderComponent={
           personalBest && latest ? (

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {spacing} from 'theme';
 
-const VALUE_ROW_HEIGHT = 40;
+const VALUE_ROW_HEIGHT = 44;
 
 export const styles = StyleSheet.create({
   panes: {flex: 1, minHeight: 180, flexDirection: 'row', gap: 2},
@@ -17,17 +17,21 @@ export const styles = StyleSheet.create({
     bottom: spacing.medium,
     alignSelf: 'center',
   },
-  captions: {justifyContent: 'space-between'},
+  captions: {justifyContent: 'flex-end'},
   fade: {
     position: 'absolute',
     bottom: VALUE_ROW_HEIGHT - 1,
     width: '100%',
     height: 32,
   },
-  paneTitle: {alignSelf: 'center', marginTop: spacing.medium},
+  paneTitle: {
+    alignSelf: 'center',
+    marginTop: spacing.medium,
+    marginBottom: 'auto',
+  },
+  valueColumn: {alignItems: 'center', paddingBottom: 6},
   valueRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
     columnGap: 6,

@@ -43,7 +43,7 @@ export function FaultFrame({
     );
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !posterUri && !rating.value && layout.center]}>
       <SwingPoster
         rating={rating.value}
         posterSource={posterUri ? {uri: posterUri} : null}

@@ -6,6 +6,7 @@ import {Overline} from 'components/Overline';
 import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
 import type {Measurement} from 'features/analysis';
+import {isNearMiss} from 'features/feedback';
 import type {Analysis} from 'features/history';
 import {useFeedback} from 'i18n/useFeedback';
 import {layout} from 'theme';
@@ -47,7 +48,11 @@ export function ChangeCard({
       <Text role="heading" variant="messageTitle">
         {instruction}
       </Text>
-      <Text color="contentSecondary">{reason}</Text>
+      <Text color="contentSecondary">
+        {measurement && isNearMiss(measurement)
+          ? t(`feedback.nearMissReason.${measurement.phase}`)
+          : reason}
+      </Text>
       {(measurement || isLoading) && (
         <View style={styles.rangeBar}>
           {measurement && <RangeBar measurement={measurement} />}

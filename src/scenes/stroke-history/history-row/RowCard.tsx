@@ -17,7 +17,7 @@ import {styles} from './styles';
 interface Props extends HistoryEntry {
   day: string;
   time: string;
-  isPressed: boolean;
+  isHighlighted: boolean;
 }
 
 export function RowCard({
@@ -26,7 +26,7 @@ export function RowCard({
   isPersonalBest,
   day,
   time,
-  isPressed,
+  isHighlighted,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const isReference = analysis.source === 'template';
@@ -36,7 +36,11 @@ export function RowCard({
     <Panel
       size="card"
       isPadded={false}
-      style={[layout.row, styles.card, isPressed && styles.pressedCard]}>
+      style={[
+        layout.row,
+        styles.card,
+        isHighlighted && styles.highlightedCard,
+      ]}>
       <Thumbnail analysis={analysis} />
       <View style={styles.details}>
         <Text variant="rowTitle">{day}</Text>

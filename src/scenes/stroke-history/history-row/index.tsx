@@ -1,4 +1,4 @@
-import {memo, useRef, useState, type ReactElement} from 'react';
+import {memo, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native-gesture-handler';
 import Swipeable, {
@@ -15,11 +15,16 @@ import {RowCard} from './RowCard';
 import {styles} from './styles';
 
 interface Props extends HistoryEntry {
+  /** The row was the last one swiped open. */
+  isOpen: boolean;
+  onOpenChange(analysisId: string, isOpen: boolean): void;
   onDeleteRequest(analysisId: string): void;
 }
 
 /** Opens its Result on a tap. A swipe, a long press or a screen reader action offers deletion. */
 export const HistoryRow = memo(function SwipeableHistoryRow({
+  isOpen,
+  onOpenChange,
   onDeleteRequest,
   ...entry
 }: Props): ReactElement {
@@ -27,7 +32,6 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
   const navigation = useSceneNavigation();
   const {formatDay, formatTime} = useDateLabels();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
   const {id, createdAt, score, source} = entry.analysis;
   const day = formatDay(createdAt);
   const time = formatTime(createdAt);
@@ -38,6 +42,12 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
     source === 'template' && t('common.reference'),
   ];
 
+  useEffect(() => {
+    const swipeable = swipeableRef.current;
+    // The cleanup closes this row when another one opens.
+    return isOpen ? () => swipeable?.close() : undefined;
+  }, [isOpen]);
+
   function requestDeletion(): void {
     swipeableRef.current?.close();
     onDeleteRequest(id);
@@ -47,8 +57,8 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableWillOpen={() => onOpenChange(id, true)}
+      onSwipeableWillClose={() => onOpenChange(id, false)}
       containerStyle={styles.swipeable}
       renderRightActions={progress => (
         <DeleteAction
@@ -66,7 +76,12 @@ export const HistoryRow = memo(function SwipeableHistoryRow({
         onPress={() => navigation.navigate('Result', {analysisId: id})}
         onLongPress={requestDeletion}>
         {({pressed}) => (
-          <RowCard {...entry} day={day} time={time} isPressed={pressed} />
+          <RowCard
+            {...entry}
+            day={day}
+            time={time}
+            isHighlighted={pressed || isOpen}
+          />
         )}
       </Pressable>
     </Swipeable>

@@ -5,7 +5,7 @@ import {colors, radii, spacing} from 'theme';
 export const styles = StyleSheet.create({
   swipeable: {marginBottom: spacing.small, overflow: 'visible'},
   card: {minHeight: 72, padding: 6, paddingRight: spacing.large},
-  pressedCard: {backgroundColor: colors.controlFill},
+  highlightedCard: {backgroundColor: colors.controlFill},
   thumbnail: {
     width: 68,
     height: 60,
