@@ -23,6 +23,10 @@ async function pressDialogButton(name: string) {
   await act(async () =>
     fireEvent.press(within(dialog).getByRole('button', {name})),
   );
+  await waitFor(
+    () => expect(screen.queryByText('Delete this analysis?')).toBeNull(),
+    {timeout: 10_000},
+  );
 }
 
 function getRowLabels(): string[] {
@@ -91,10 +95,6 @@ it('keeps the analysis when the deletion is cancelled', async () => {
 
   fireEvent(screen.getByLabelText(/^Score 62/), 'longPress');
   await pressDialogButton('Cancel');
-  await waitFor(
-    () => expect(screen.queryByText('Delete this analysis?')).toBeNull(),
-    {timeout: 10_000},
-  );
 
   expect(getRowLabels()).toHaveLength(1);
 });
