@@ -24,7 +24,7 @@ async function pressDialogButton(name: string) {
     fireEvent.press(within(dialog).getByRole('button', {name})),
   );
   await waitFor(
-    () => expect(screen.queryByText('Delete this analysis?')).toBeNull(),
+    () => expect(screen.queryAllByText('Delete this analysis?').length).toBe(0),
     {timeout: 10_000},
   );
 }
