@@ -80,21 +80,18 @@ export const BANDEJA_FAULTS: Record<string, Fault> = {
     direction: 'too_low',
     offsets: {
       drive: {
-        racketArm: {azimuth: -10, elevation: 7, twist: 29, elbow: -31},
-        wrist: {pronation: -39, extension: 20, deviation: -2},
+        racketArm: {azimuth: -5, elevation: -18, elbow: -28},
+        wrist: {extension: 4},
       },
       contact: {
-        racketArm: {azimuth: -19, elevation: 14, twist: 53, elbow: -57},
-        wrist: {pronation: -71, extension: 37, deviation: -4},
+        racketArm: {azimuth: -10, elevation: -39, twist: 3, elbow: -57},
+        wrist: {extension: 8, deviation: -4},
       },
       extension: {
-        racketArm: {azimuth: -15, elevation: 11, twist: 42, elbow: -46},
-        wrist: {pronation: -57, extension: 30, deviation: -3},
+        racketArm: {azimuth: -8, elevation: -28, elbow: -46},
+        wrist: {extension: 6, deviation: -3},
       },
-      finish: {
-        racketArm: {azimuth: -3, elevation: 2, twist: 8, elbow: -9},
-        wrist: {pronation: -11, extension: 6},
-      },
+      finish: {racketArm: {elevation: -5, elbow: -8}},
     },
   },
 };

@@ -46,9 +46,11 @@ export const VIBORA_FAULTS: Record<string, Fault> = {
     direction: 'too_high',
     offsets: {
       turn: {racketArm: {elbow: 36}},
-      load: {racketArm: {elbow: 80, elevation: -10}},
-      backswing: {racketArm: {elbow: 80, elevation: -10}},
-      drive: {racketArm: {elbow: 46, elevation: -4}},
+      load: {racketArm: {elbow: 80, elevation: -10, azimuth: -6, twist: -10}},
+      backswing: {
+        racketArm: {elbow: 80, elevation: -10, azimuth: -28, twist: -10},
+      },
+      drive: {racketArm: {elbow: 46, elevation: -4, azimuth: -8}},
     },
   },
   low_contact: {
