@@ -107,11 +107,16 @@ export class PreviewApp {
 
   async swipeHistoryRow(score: number): Promise<void> {
     const row = this.getHistoryRow(score);
-    await row.dragTo(row, {
-      sourcePosition: {x: 280, y: 36},
-      targetPosition: {x: 120, y: 36},
-      steps: 10,
+    await row.hover();
+    const {x, y} = await row.evaluate(element => {
+      const {left, top, width, height} = element.getBoundingClientRect();
+      return {x: left + width / 2, y: top + height / 2};
     });
+    const {mouse} = this.page;
+    // Sent together, because a delay after `down` would be a long press.
+    await Promise.all([mouse.down(), mouse.move(x - 30, y)]);
+    await mouse.move(x - 160, y, {steps: 8});
+    await mouse.up();
   }
 
   /** Presses the button that `swipeHistoryRow` reveals. */
