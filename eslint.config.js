@@ -18,7 +18,15 @@ function restrictImports(files, modulePatterns) {
 }
 
 module.exports = [
-  {ignores: ['android/', 'ios/', '**/generated/', 'tools/*/output/']},
+  {
+    ignores: [
+      'android/',
+      'ios/',
+      '**/generated/',
+      '**/build/',
+      'tools/*/output/',
+    ],
+  },
   ...reactNativeConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -32,14 +32,18 @@ function importScripts(scriptPath: string): void {
   });
 }
 
-function startLiteRt(): Promise<unknown> {
+async function startLiteRt(): Promise<void> {
   const silentModule = {print: () => {}, printErr: () => {}};
   Object.assign(globalThis, {
     self: globalThis,
     importScripts,
     Module: silentModule,
   });
-  return loadLiteRt(WASM_DIRECTORY);
+  // LiteRT.js warns that Node has no WebGPU, which the models do not use.
+  const {warn} = console;
+  console.warn = () => {};
+  await loadLiteRt(WASM_DIRECTORY);
+  console.warn = warn;
 }
 
 export const nodeModelRuntime: ModelRuntime = {

@@ -1,10 +1,14 @@
+import {STROKES} from 'features/strokes';
+
 import {AnalysisFailure} from './AnalysisFailure';
 import {createImageModels} from './inference/imageModels';
 import {ProgressReporter} from './ProgressReporter';
-import {rateClearestSwing} from './rateClearestSwing';
+import {rateSwing} from './rateSwing';
 import {samplePoster} from './samplePoster';
 import {PictureReader} from './sampling/PictureReader';
 import {scanClip} from './scanning/scanClip';
+import {selectPlayer} from './scanning/selectPlayer';
+import {trackSwing} from './tracking/trackSwing';
 import type {AnalysisOutcome, AnalysisRequest} from './types';
 import {checkDuration, probeLuminance} from './validity/checkClip';
 
@@ -50,7 +54,8 @@ async function rateClip(
     models: createImageModels(request.models, request.signal),
     progress: new ProgressReporter(request, reader.durationMs),
   };
-  const tracks = await scanClip(context);
-  const rating = await rateClearestSwing(context, tracks, request);
+  const player = selectPlayer(await scanClip(context));
+  const swing = await trackSwing(context, player, STROKES[request.strokeId]);
+  const rating = rateSwing(swing, request.strokeId, request.handedness);
   return {status: 'done', rating, poster: await samplePoster(reader, rating)};
 }

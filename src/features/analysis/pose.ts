@@ -10,6 +10,9 @@ import {computeMean, interpolateValue} from './math/statistics';
 import {JOINT_NAMES} from './types';
 import type {JointName} from './types';
 
+/** Below this, the pose model has guessed the joint's position. */
+const MIN_VISIBILITY = 0.6;
+
 /** `x` and `y` are pixels of a `Picture`. */
 export interface Landmark extends Point {
   /** Metres from the hip centre, along the picture's axes. */
@@ -77,11 +80,16 @@ export function computeMeanVisibility(pose: Pose): number {
   return computeMean(JOINT_NAMES.map(name => pose[name].visibility));
 }
 
-/** Returns 0 when the chest faces the lens, and 90 when the right shoulder points away from it. */
-export function measureShoulderYawDegrees(pose: Pose): number {
-  const {x, z} = subtractVectors(
-    pose.leftShoulder.world,
-    pose.rightShoulder.world,
-  );
+export function isVisible(landmark: Landmark): boolean {
+  return landmark.visibility >= MIN_VISIBILITY;
+}
+
+/** Returns 0 when the body faces the lens, and 90 when its right side points away from it. */
+export function measureYawDegrees(left: Landmark, right: Landmark): number {
+  const {x, z} = subtractVectors(left.world, right.world);
   return DEGREES_PER_RADIAN * Math.atan2(-z, x);
+}
+
+export function measureShoulderYawDegrees(pose: Pose): number {
+  return measureYawDegrees(pose.leftShoulder, pose.rightShoulder);
 }

@@ -1,77 +1,61 @@
-import {STROKES} from 'features/strokes';
+import {getSideSign, STROKES} from 'features/strokes';
 import type {Handedness, StrokeId} from 'features/strokes';
 
 import {createFrameKeypoints} from './createFrameKeypoints';
-import {computeAngleDegrees} from './math/geometry';
-import {clampValue} from './math/statistics';
 import {findNearestSample} from './math/timeSeries';
-import {detectContact} from './phases/detectContact';
-import {createRacketPath} from './phases/racketPath';
-import {getHipCenter, measureShoulderYawDegrees} from './pose';
-import {computeScore, createMeasurement} from './scoring/computeScore';
+import {estimateBearing, getMiddleBearing} from './metrics/estimateBearing';
+import {measureCriteria} from './metrics/measureCriteria';
+import {detectPhases} from './phases/detectPhases';
+import {computeScore} from './scoring/computeScore';
 import {createCriticalMarks} from './scoring/createCriticalMarks';
 import {selectFeedback} from './scoring/selectFeedback';
+import {buildSwing} from './tracking/buildSwing';
 import {interpolateSample} from './tracking/swing';
-import {createSamples} from './tracking/trackSwing';
 import type {ObservedSwing} from './tracking/trackSwing';
 import type {StrokeRating} from './types';
+import {checkRacketArm} from './validity/checkRacketArm';
+import {checkStrokeFamily} from './validity/checkStrokeFamily';
+import {checkSwingCoverage, checkSwingSpeed} from './validity/checkSwing';
+import {checkNotFromSide, checkWholeBody} from './validity/checkView';
 
+/** Checks, measures and scores a tracked swing. */
 export function rateSwing(
-  swing: ObservedSwing,
+  observed: ObservedSwing,
   strokeId: StrokeId,
   handedness: Handedness,
 ): StrokeRating {
-  const {torsoPixels} = swing.candidate;
-  const samples = createSamples(swing.observations, torsoPixels);
-  const {timeMs: contactTimeMs} = detectContact(
-    createRacketPath(samples, torsoPixels),
+  const {track, observations, frameTimes, pictureSize} = observed;
+  const stroke = STROKES[strokeId];
+  const swing = buildSwing(observations);
+  const bearing = estimateBearing(
+    track,
+    swing.sweep.timeMs,
+    getSideSign(stroke.family),
   );
-  const times = {
-    preparation: contactTimeMs - 300,
-    contact: contactTimeMs,
-    follow_through: contactTimeMs + 300,
-  };
-  const sideSign = STROKES[strokeId].family === 'backhand_side' ? -1 : 1;
-  const measurements = STROKES[strokeId].criteria.map(criterion => {
-    const {pose, tip: foundTip} = interpolateSample(
-      samples,
-      times[criterion.phase],
-    );
-    const tip = foundTip ?? pose.rightWrist;
-    const values = {
-      knee_angle: computeAngleDegrees(
-        pose.rightHip.world,
-        pose.rightKnee.world,
-        pose.rightAnkle.world,
-      ),
-      elbow_angle: computeAngleDegrees(
-        pose.rightShoulder.world,
-        pose.rightElbow.world,
-        pose.rightWrist.world,
-      ),
-      torso_rotation: 45 + sideSign * measureShoulderYawDegrees(pose),
-      racket_angle:
-        57.3 *
-        Math.asin(clampValue((pose.rightWrist.y - tip.y) / torsoPixels, -1, 1)),
-      contact_height_ratio:
-        (getHipCenter(pose).y - 0.3 * pose.rightWrist.y - 0.7 * tip.y) /
-        torsoPixels,
-    };
-    return createMeasurement(criterion, values[criterion.metric]);
-  });
-  const frames = swing.frameTimes.map(({timeMs, originalTimeMs}) =>
+
+  checkWholeBody(swing.samples);
+  checkSwingSpeed(swing, stroke);
+  checkNotFromSide(bearing);
+  checkRacketArm(swing);
+  checkStrokeFamily(swing, stroke);
+
+  const times = detectPhases(swing, stroke, getMiddleBearing(bearing));
+  checkSwingCoverage(swing.samples, times.contact);
+  const measurements = measureCriteria(stroke, swing.samples, times, bearing);
+
+  const frames = frameTimes.map(({timeMs, originalTimeMs}) =>
     createFrameKeypoints(
-      {...interpolateSample(samples, originalTimeMs), timeMs},
-      swing.pictureSize,
+      {...interpolateSample(swing.samples, originalTimeMs), timeMs},
+      pictureSize,
       handedness,
     ),
   );
-  const findIndex = (timeMs: number): number =>
+  const findFrameIndex = (timeMs: number): number =>
     frames.indexOf(findNearestSample(frames, timeMs));
   const keyFrameIndexes = {
-    preparation: findIndex(times.preparation),
-    contact: findIndex(times.contact),
-    follow_through: findIndex(times.follow_through),
+    preparation: findFrameIndex(times.preparation),
+    contact: findFrameIndex(times.contact),
+    follow_through: findFrameIndex(times.follow_through),
   };
   return {
     strokeId,
@@ -85,9 +69,9 @@ export function rateSwing(
       keyFrameIndexes,
       handedness,
     }),
-    pictureSize: swing.pictureSize,
+    pictureSize,
     frames,
     keyFrameIndexes,
-    contactTimeMs,
+    contactTimeMs: times.contact,
   };
 }

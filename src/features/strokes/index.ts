@@ -1,2 +1,2 @@
-export {STROKES} from './strokes';
+export {getSideSign, STROKES} from './strokes';
 export * from './types';

@@ -1,4 +1,11 @@
-import type {Criterion, Metric, Phase, Stroke, StrokeId} from './types';
+import type {
+  Criterion,
+  Metric,
+  Phase,
+  Stroke,
+  StrokeFamily,
+  StrokeId,
+} from './types';
 
 function defineCriterion(
   phase: Phase,
@@ -21,6 +28,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   forehand: {
     id: 'forehand',
     family: 'forehand_side',
+    isVolley: false,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [60, 110], 0.2),
       defineCriterion('preparation', 'elbow_angle', [105, 155], 0.1),
@@ -39,6 +47,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   backhand: {
     id: 'backhand',
     family: 'backhand_side',
+    isVolley: false,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [75, 125], 0.2),
       defineCriterion('preparation', 'contact_height_ratio', [-0.2, 0.7], 0.1),
@@ -57,6 +66,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   fh_volley: {
     id: 'fh_volley',
     family: 'forehand_side',
+    isVolley: true,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [30, 80], 0.15),
       defineCriterion('preparation', 'racket_angle', [35, 90], 0.15),
@@ -75,6 +85,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   bh_volley: {
     id: 'bh_volley',
     family: 'backhand_side',
+    isVolley: true,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [50, 100], 0.2),
       defineCriterion('preparation', 'racket_angle', [30, 90], 0.1),
@@ -88,6 +99,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   bandeja: {
     id: 'bandeja',
     family: 'overhead',
+    isVolley: false,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [65, 115], 0.2),
       defineCriterion('preparation', 'contact_height_ratio', [1.3, 2.1], 0.15),
@@ -106,6 +118,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   vibora: {
     id: 'vibora',
     family: 'overhead',
+    isVolley: false,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [70, 120], 0.15),
       defineCriterion('preparation', 'elbow_angle', [45, 95], 0.2),
@@ -119,6 +132,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
   kick_smash: {
     id: 'kick_smash',
     family: 'overhead',
+    isVolley: false,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [75, 125], 0.15),
       defineCriterion('preparation', 'knee_angle', [100, 145], 0.15),
@@ -130,3 +144,8 @@ export const STROKES: Record<StrokeId, Stroke> = {
     ],
   },
 };
+
+/** Returns 1 when a right-hander meets the ball on the right, and -1 on the left. */
+export function getSideSign(family: StrokeFamily): number {
+  return family === 'backhand_side' ? -1 : 1;
+}

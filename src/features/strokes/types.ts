@@ -48,5 +48,6 @@ export type StrokeFamily = 'forehand_side' | 'backhand_side' | 'overhead';
 export interface Stroke {
   id: StrokeId;
   family: StrokeFamily;
+  isVolley: boolean;
   criteria: Criterion[];
 }

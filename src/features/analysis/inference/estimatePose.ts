@@ -2,6 +2,7 @@ import {transformPoint} from '../math/affineTransform';
 import type {Point, Vector3} from '../math/geometry';
 import {computeMeanVisibility, mapJoints} from '../pose';
 import type {Pose} from '../pose';
+import {isInsidePicture} from '../sampling/picture';
 import type {Picture} from '../sampling/picture';
 import {createRegionTransform} from '../sampling/region';
 import type {Region} from '../sampling/region';
@@ -73,10 +74,11 @@ export async function estimatePose(
   const pose = mapJoints(name => {
     const index = LANDMARK_INDEXES[name];
     const logit = landmarks[index * VALUES_PER_LANDMARK + VISIBILITY_OFFSET];
+    const point = readPoint(index);
     return {
-      ...readPoint(index),
+      ...point,
       world: readWorldPoint(worldLandmarks, index, region.rotationRadians),
-      visibility: computeSigmoid(logit),
+      visibility: isInsidePicture(picture, point) ? computeSigmoid(logit) : 0,
     };
   });
   if (

@@ -7,12 +7,16 @@ import type {Peak} from './heatmapPeaks';
 import type {ImageModel} from './imageModels';
 
 /** The crop on which the model was trained; see docs/racket-model.md. */
-const CROP_SIDE_TORSOS = 2.6;
+const CROP_SIDE_TORSOS = 3.2;
 const TIP_CHANNEL = 0;
+const GRIP_CHANNEL = 2;
 
 /** Where the racket may be in one frame, in pixels of the picture. */
 export interface RacketObservation {
   tips: Peak[];
+  grips: Peak[];
+  /** The unit shaft's component away from the lens, from -1 to 1. */
+  shaftDepth: number;
 }
 
 export async function locateRacket(
@@ -24,11 +28,15 @@ export async function locateRacket(
   const crop = createRegionTransform(
     createUprightRegion(wrist, CROP_SIDE_TORSOS * torsoPixels),
   );
-  const [heatmaps] = await runRacketModel(picture, crop);
+  const [heatmaps, [shaftDepth]] = await runRacketModel(picture, crop);
   const findPeaks = (channel: number): Peak[] =>
     findHeatmapPeaks(heatmaps, channel).map(peak => ({
       ...peak,
       ...transformPoint(crop, peak),
     }));
-  return {tips: findPeaks(TIP_CHANNEL)};
+  return {
+    tips: findPeaks(TIP_CHANNEL),
+    grips: findPeaks(GRIP_CHANNEL),
+    shaftDepth,
+  };
 }

@@ -73,3 +73,14 @@ export function computeAngleDegrees(
 export function wrapDegrees(angleDegrees: number): number {
   return angleDegrees - 360 * Math.round(angleDegrees / 360);
 }
+
+/** Returns how far a segment of `trueLength` extends along the view, from its foreshortening. */
+export function computeDepthExtent(
+  start: Point,
+  end: Point,
+  trueLength: number,
+): number {
+  return Math.sqrt(
+    Math.max(0, trueLength ** 2 - computeDistance(start, end) ** 2),
+  );
+}

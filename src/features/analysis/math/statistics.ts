@@ -60,3 +60,17 @@ export function findMinBy<Item>(
 ): Item {
   return findMaxBy(items, item => -getValue(item));
 }
+
+/**
+ * Returns the mean of `positions`, weighted towards those whose value is within
+ * about `tolerance` of the greatest. Unlike a maximum, noise cannot make it jump.
+ */
+export function computeSoftArgmax(
+  positions: number[],
+  values: number[],
+  tolerance: number,
+): number {
+  const maxValue = Math.max(...values);
+  const weights = values.map(value => Math.exp((value - maxValue) / tolerance));
+  return computeWeightedMean(positions, weights);
+}

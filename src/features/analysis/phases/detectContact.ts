@@ -1,33 +1,93 @@
-import type {StrokeFamily} from 'features/strokes';
+import {getSideSign} from 'features/strokes';
+import type {Stroke} from 'features/strokes';
 
-import {computeDistance} from '../math/geometry';
-import {findMaxBy} from '../math/statistics';
-import {listTimes} from '../math/timeSeries';
+import {clampValue, computeSoftArgmax, findMaxIndex} from '../math/statistics';
+import {listTimes, shiftRange} from '../math/timeSeries';
 import {interpolatePath} from './racketPath';
 import type {PathPoint} from './racketPath';
 
-export function detectContact(path: PathPoint[]): {
-  timeMs: number;
-  family: StrokeFamily;
-} {
-  const at = (timeMs: number) => interpolatePath(path, timeMs);
+const SEARCH_STEP_MS = 4;
+const MAX_BEARING_DEGREES = 70;
+
+const REACH_SEARCH_RANGE = {startMs: -220, endMs: 130};
+/** Reaches within about this many torso lengths of the greatest share in the contact time. */
+const REACH_TOLERANCE = 0.04;
+/** A bandeja or víbora is met beside the head, a smash above it. */
+export const SIDEARM_HEIGHT_SHARE = 0.35;
+const SMASH_HEIGHT_SHARE = 0.6;
+/** From the side, the racket looks furthest out just before contact. */
+const REACH_LEAD_MS_PER_DEGREE = 0.45;
+
+const CROSSING_SEARCH_RANGE = {startMs: -220, endMs: 220};
+/** How much of its way across the picture the racket has gone at contact, seen from the front. */
+const FRONTAL_CROSSING_SHARE = 0.01;
+/** From the side, the racket's way towards the net also crosses the picture. */
+const CROSSING_SHARE_PER_DEGREE = 0.005;
+
+/** Returns the time near the sweep at which the racket is furthest up and out. */
+export function findFullReach(
+  path: PathPoint[],
+  sweepMs: number,
+  heightShare: number,
+): number {
   const times = listTimes(
-    {startMs: path[0].timeMs, endMs: path[path.length - 1].timeMs},
-    10,
+    shiftRange(REACH_SEARCH_RANGE, sweepMs),
+    SEARCH_STEP_MS,
   );
-  const sweepMs = findMaxBy(times, t =>
-    computeDistance(at(t - 80), at(t + 80)),
+  const reaches = times.map(timeMs => {
+    const {x, y} = interpolatePath(path, timeMs);
+    return -(1 - heightShare) * x - heightShare * y;
+  });
+  return computeSoftArgmax(times, reaches, REACH_TOLERANCE);
+}
+
+/** Returns the time at which the racket has gone `share` of its way across the picture. */
+function findCrossing(
+  path: PathPoint[],
+  sweepMs: number,
+  sideSign: number,
+  share: number,
+): number {
+  const times = listTimes(
+    shiftRange(CROSSING_SEARCH_RANGE, sweepMs),
+    SEARCH_STEP_MS,
   );
-  const before = listTimes({startMs: sweepMs - 200, endMs: sweepMs + 80}, 5);
-  const highMs = findMaxBy(before, t => -at(t).y - 0.6 * at(t).x);
-  if (-at(highMs).y > 1.6) {
-    return {timeMs: highMs, family: 'overhead'};
+  const reaches = times.map(
+    timeMs => -sideSign * interpolatePath(path, timeMs).x,
+  );
+  const widestIndex = findMaxIndex(
+    reaches.filter((_, index) => times[index] <= sweepMs),
+  );
+  const crossingLength =
+    reaches[widestIndex] - Math.min(...reaches.slice(widestIndex));
+  const expectedReach = reaches[widestIndex] - share * crossingLength;
+  return times[
+    reaches.findIndex(
+      (reach, index) => index >= widestIndex && reach <= expectedReach,
+    )
+  ];
+}
+
+/**
+ * Returns the contact time, which may lie between frames. It precedes the
+ * sweep, because at contact the racket moves partly towards the lens.
+ */
+export function detectContact(
+  path: PathPoint[],
+  sweepMs: number,
+  stroke: Stroke,
+  bearingDegrees: number,
+): number {
+  const bearing = clampValue(bearingDegrees, 0, MAX_BEARING_DEGREES);
+  if (stroke.id === 'kick_smash') {
+    return findFullReach(path, sweepMs, SMASH_HEIGHT_SHARE);
   }
-  return {
-    timeMs: sweepMs - 30,
-    family:
-      at(sweepMs + 80).x > at(sweepMs - 80).x
-        ? 'forehand_side'
-        : 'backhand_side',
-  };
+  if (stroke.family === 'overhead') {
+    return (
+      findFullReach(path, sweepMs, SIDEARM_HEIGHT_SHARE) +
+      REACH_LEAD_MS_PER_DEGREE * bearing
+    );
+  }
+  const share = FRONTAL_CROSSING_SHARE + CROSSING_SHARE_PER_DEGREE * bearing;
+  return findCrossing(path, sweepMs, getSideSign(stroke.family), share);
 }

@@ -4,7 +4,10 @@ import {findNeighbors} from '../math/timeSeries';
 import {getHipCenter} from '../pose';
 import type {SwingSample} from '../tracking/swing';
 
-/** The racket tip in torso lengths from the hip centre, so that footwork and camera shake cancel. */
+/** Halfway along the shaft, an error in either the wrist or the tip counts half. */
+const THROAT_FRACTION = 0.5;
+
+/** The racket's throat in torso lengths from the hip centre, so that footwork and camera shake cancel. */
 export interface PathPoint extends Point {
   timeMs: number;
 }
@@ -22,8 +25,8 @@ export function createRacketPath(
     const shaft = interpolatePath(shafts, timeMs);
     return {
       timeMs,
-      x: (wrist.x + shaft.x) / torsoPixels,
-      y: (wrist.y + shaft.y) / torsoPixels,
+      x: (wrist.x + THROAT_FRACTION * shaft.x) / torsoPixels,
+      y: (wrist.y + THROAT_FRACTION * shaft.y) / torsoPixels,
     };
   });
 }

@@ -5,6 +5,7 @@ import {
   createRectangleTransform,
 } from '../math/affineTransform';
 import type {AffineTransform} from '../math/affineTransform';
+import type {Point} from '../math/geometry';
 import type {Size} from '../types';
 
 /**
@@ -54,4 +55,8 @@ function createRotationTransform(
         yAxis: {x: -1, y: 0},
       };
   }
+}
+
+export function isInsidePicture({width, height}: Size, {x, y}: Point): boolean {
+  return x >= 0 && y >= 0 && x <= width && y <= height;
 }

@@ -1,81 +1,99 @@
-import type {PoseEstimate} from '../inference/estimatePose';
 import {computeDistance, subtractPoints, wrapDegrees} from '../math/geometry';
 import {computeMedian} from '../math/statistics';
 import {createRangeAround, selectInRange} from '../math/timeSeries';
+import {estimateNetYaw, getDirectionWeight} from '../phases/netDirection';
 import {
   getHipCenter,
   measureShoulderYawDegrees,
   measureTorsoPixels,
 } from '../pose';
-import type {Pose} from '../pose';
 import type {PersonTrack} from './PeopleTracker';
 
 const BODY_SCALE_RADIUS_MS = 1000;
 /** A quarter turn of the shoulders counts like one torso length of wrist travel. */
 const TURN_DEGREES_PER_TORSO = 90;
-/** A hand that moves less, in torso lengths, is not swinging. */
+/** In torso lengths per scan step. A hand that moves less is not swinging. */
 const MIN_ACTIVITY = 0.35;
-/** Two swings of one player are at least this far apart. */
-const MIN_SEPARATION_MS = 1300;
+/** The scan can split a swing over two steps, so that its backswing looks larger. */
+const MIN_RELATIVE_ACTIVITY = 0.65;
+const MIN_SEPARATION_MS = 400;
+const MAX_MOVEMENT_COUNT = 3;
 
-/** A moment at which someone's racket arm moves fast. */
+/** The racket arm's movement between two scanned frames. */
+export interface Movement {
+  timeMs: number;
+  activity: number;
+  /** `activity`, discounted when the hand moves away from the net. */
+  forwardActivity: number;
+  torsoPixels: number;
+}
+
+/** A person whose racket arm moves fast. */
 export interface SwingCandidate {
   track: PersonTrack;
-  timeMs: number;
-  torsoPixels: number;
-  activity: number;
+  /** The movements that may be a forward swing, the largest first; never empty. */
+  movements: Movement[];
 }
 
-function measureWristTravelPixels(start: Pose, end: Pose): number {
-  return computeDistance(
-    subtractPoints(start.rightWrist, getHipCenter(start)),
-    subtractPoints(end.rightWrist, getHipCenter(end)),
-  );
+function listMovements(track: PersonTrack): Movement[] {
+  const netYawDegrees = estimateNetYaw(track);
+  return track.slice(1).map((end, index) => {
+    const start = track[index];
+    const nearby = selectInRange(
+      track,
+      createRangeAround(end.timeMs, BODY_SCALE_RADIUS_MS),
+    );
+    const torsoPixels = computeMedian(
+      nearby.map(({pose}) => measureTorsoPixels(pose)),
+    );
+    const travelPixels = computeDistance(
+      subtractPoints(start.pose.rightWrist, getHipCenter(start.pose)),
+      subtractPoints(end.pose.rightWrist, getHipCenter(end.pose)),
+    );
+    const turnDegrees = wrapDegrees(
+      measureShoulderYawDegrees(end.pose) -
+        measureShoulderYawDegrees(start.pose),
+    );
+    const activity =
+      travelPixels / torsoPixels +
+      Math.min(1, Math.abs(turnDegrees) / TURN_DEGREES_PER_TORSO);
+    const forwardActivity =
+      activity * getDirectionWeight(start.pose, end.pose, netYawDegrees);
+    return {
+      timeMs: (start.timeMs + end.timeMs) / 2,
+      activity,
+      forwardActivity,
+      torsoPixels,
+    };
+  });
 }
 
-function createCandidate(
-  track: PersonTrack,
-  start: PoseEstimate,
-  end: PoseEstimate,
-): SwingCandidate {
-  const timeMs = (start.timeMs + end.timeMs) / 2;
-  const nearby = selectInRange(
-    track,
-    createRangeAround(end.timeMs, BODY_SCALE_RADIUS_MS),
-  );
-  const torsoPixels = computeMedian(
-    nearby.map(({pose}) => measureTorsoPixels(pose)),
-  );
-  const turnDegrees = wrapDegrees(
-    measureShoulderYawDegrees(end.pose) - measureShoulderYawDegrees(start.pose),
-  );
-  const activity =
-    measureWristTravelPixels(start.pose, end.pose) / torsoPixels +
-    Math.min(1, Math.abs(turnDegrees) / TURN_DEGREES_PER_TORSO);
-  return {track, timeMs, torsoPixels, activity};
-}
-
-/** Returns the separate swing candidates of all people, the most active first. */
-export function findSwingCandidates(tracks: PersonTrack[]): SwingCandidate[] {
-  const steps = tracks
-    .flatMap(track =>
-      track
-        .slice(1)
-        .map((end, index) => createCandidate(track, track[index], end)),
-    )
+function selectLargestMovements(track: PersonTrack): Movement[] {
+  const movements = listMovements(track)
     .filter(({activity}) => activity >= MIN_ACTIVITY)
     .sort((first, second) => second.activity - first.activity);
-
-  const candidates: SwingCandidate[] = [];
-  for (const step of steps) {
-    const isSameSwing = candidates.some(
-      ({track, timeMs}) =>
-        track === step.track &&
-        Math.abs(timeMs - step.timeMs) < MIN_SEPARATION_MS,
+  const minActivity =
+    MIN_RELATIVE_ACTIVITY *
+    Math.max(...movements.map(({forwardActivity}) => forwardActivity));
+  const selectedMovements: Movement[] = [];
+  for (const movement of movements) {
+    const isSeparate = selectedMovements.every(
+      ({timeMs}) => Math.abs(timeMs - movement.timeMs) >= MIN_SEPARATION_MS,
     );
-    if (!isSameSwing) {
-      candidates.push(step);
+    if (isSeparate && movement.activity >= minActivity) {
+      selectedMovements.push(movement);
     }
   }
-  return candidates;
+  return selectedMovements.slice(0, MAX_MOVEMENT_COUNT);
+}
+
+/** Returns the people who may be swinging, the most active first. */
+export function findSwingCandidates(tracks: PersonTrack[]): SwingCandidate[] {
+  return tracks
+    .map(track => ({track, movements: selectLargestMovements(track)}))
+    .filter(({movements}) => movements.length > 0)
+    .sort(
+      (first, second) =>
+        second.movements[0].activity - first.movements[0].activity,
+    );
 }

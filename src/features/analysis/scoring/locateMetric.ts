@@ -1,14 +1,17 @@
 import type {Handedness, Metric} from 'features/strokes';
 
-import type {FrameKeypoints, Keypoint} from '../types';
+import type {Point} from '../math/geometry';
+import {locateSweetSpot} from '../metrics/measureRacket';
+import type {FrameKeypoints} from '../types';
 
-/** Returns the keypoint on which a fault in `metric` is marked. */
+/** Returns the point on which a fault in `metric` is marked. */
 export function locateMetric(
   frame: FrameKeypoints,
   metric: Metric,
   handedness: Handedness,
-): Keypoint {
+): Point {
   const {joints, racketTip} = frame;
+  const wrist = joints[`${handedness}Wrist`];
   switch (metric) {
     case 'knee_angle':
       return joints.leftKnee.confidence > joints.rightKnee.confidence
@@ -19,8 +22,8 @@ export function locateMetric(
     case 'torso_rotation':
       return joints[`${handedness}Shoulder`];
     case 'racket_angle':
-      return joints[`${handedness}Wrist`];
+      return wrist;
     case 'contact_height_ratio':
-      return racketTip ?? joints[`${handedness}Wrist`];
+      return locateSweetSpot(wrist, racketTip ?? wrist);
   }
 }

@@ -50,7 +50,7 @@ export class SwingObserver {
     getMinGapMs: (timeMs: number) => number,
   ): Promise<FrameTime[]> {
     const duplicateDetector = new DuplicateDetector(
-      this.predictRegion(this.candidate.timeMs),
+      this.predictRegion((range.startMs + range.endMs) / 2),
     );
     const frameTimes: FrameTime[] = [];
     try {
@@ -108,7 +108,7 @@ export class SwingObserver {
       this.context.models.racket,
       picture,
       estimate.pose.rightWrist,
-      this.candidate.torsoPixels,
+      findNearestSample(this.candidate.movements, estimate.timeMs).torsoPixels,
     );
     this.observations.push({...estimate, racket});
     const tip = racket.tips.find(

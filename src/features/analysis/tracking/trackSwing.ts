@@ -1,62 +1,69 @@
-import {AnalysisFailure} from '../AnalysisFailure';
+import type {Stroke} from 'features/strokes';
+
 import type {AnalysisContext} from '../analysisContext';
 import {createRangeAround, selectInRange, shiftRange} from '../math/timeSeries';
 import {detectContact} from '../phases/detectContact';
-import {createRacketPath} from '../phases/racketPath';
 import type {SwingCandidate} from '../scanning/findSwingCandidates';
+import type {PersonTrack} from '../scanning/PeopleTracker';
 import type {Size} from '../types';
-import {selectTipPath} from './selectTipPath';
-import type {SwingSample} from './swing';
+import {buildSwing} from './buildSwing';
 import {SwingObserver} from './SwingObserver';
 import type {FrameTime, Observation} from './SwingObserver';
 
+const SEARCH_RADIUS_MS = 420;
+/** Relative to contact. */
+const SWING_RANGE = {startMs: -1100, endMs: 700};
+const GUIDE_BEARING_DEGREES = 45;
+
+/** Each gap is just under the frame interval at 15, 30 or 60 fps. */
+const SPARSE_GAP_MS = 60;
+const DENSE_ZONES = [
+  {contactRadiusMs: 70, gapMs: 14},
+  {contactRadiusMs: 400, gapMs: 28},
+];
+
 export interface ObservedSwing {
-  candidate: SwingCandidate;
+  track: PersonTrack;
   observations: Observation[];
+  /** Every frame of the swing, observed or not. */
   frameTimes: FrameTime[];
   pictureSize: Size;
 }
 
-export function createSamples(
-  observations: Observation[],
-  torsoPixels: number,
-): SwingSample[] {
-  const tips = selectTipPath(
-    observations.map(({racket}) => racket.tips),
-    torsoPixels,
+function getMinGapMs(distanceToContactMs: number): number {
+  const zone = DENSE_ZONES.find(
+    ({contactRadiusMs}) => distanceToContactMs < contactRadiusMs,
   );
-  if (tips.filter(Boolean).length <= 0.5 * tips.length) {
-    throw new AnalysisFailure('no_racket', 'too few tips');
-  }
-  return observations.map(({timeMs, pose}, index) => ({
-    timeMs,
-    pose,
-    tip: tips[index],
-  }));
+  return zone?.gapMs ?? SPARSE_GAP_MS;
 }
 
+/** Observes the candidate's movements sparsely, then fills in the frames around the fastest. */
 export async function trackSwing(
   context: AnalysisContext,
   candidate: SwingCandidate,
+  stroke: Stroke,
 ): Promise<ObservedSwing> {
   const observer = new SwingObserver(context, candidate);
-  await observer.observeRange(
-    createRangeAround(candidate.timeMs, 700),
-    () => 60,
+  for (const {timeMs} of candidate.movements) {
+    await observer.observeRange(
+      createRangeAround(timeMs, SEARCH_RADIUS_MS),
+      () => SPARSE_GAP_MS,
+    );
+  }
+  const {path, sweep} = buildSwing(observer.observations);
+  const contactMs = detectContact(
+    path,
+    sweep.timeMs,
+    stroke,
+    GUIDE_BEARING_DEGREES,
   );
-  const {timeMs: contactMs} = detectContact(
-    createRacketPath(
-      createSamples(observer.observations, candidate.torsoPixels),
-      candidate.torsoPixels,
-    ),
+
+  const range = shiftRange(SWING_RANGE, contactMs);
+  const frameTimes = await observer.observeRange(range, timeMs =>
+    getMinGapMs(Math.abs(timeMs - contactMs)),
   );
-  const range = shiftRange({startMs: -1100, endMs: 700}, contactMs);
-  const frameTimes = await observer.observeRange(range, timeMs => {
-    const distanceMs = Math.abs(timeMs - contactMs);
-    return distanceMs < 80 ? 14 : distanceMs < 400 ? 28 : 60;
-  });
   return {
-    candidate,
+    track: candidate.track,
     observations: selectInRange(observer.observations, range),
     frameTimes,
     pictureSize: observer.pictureSize,

@@ -1,0 +1,103 @@
+import {getSideSign} from 'features/strokes';
+import type {Criterion, Metric, Stroke} from 'features/strokes';
+
+import {AnalysisFailure} from '../AnalysisFailure';
+import {clampValue, computeSum} from '../math/statistics';
+import {findNearestSample} from '../math/timeSeries';
+import type {PhaseTimes} from '../phases/detectPhases';
+import {createMeasurement} from '../scoring/computeScore';
+import type {SwingSample} from '../tracking/swing';
+import type {Measurement} from '../types';
+import {addBodyScale} from './bodyScale';
+import {getMiddleBearing} from './estimateBearing';
+import type {BearingRange} from './estimateBearing';
+import {measureInstant, measurePosition} from './measureAtTime';
+import type {MeasureSample} from './measureAtTime';
+import {measureElbowAngle} from './measureElbowAngle';
+import {measureKneeAngle} from './measureKneeAngle';
+import {measureRacketAngle, measureRacketHeight} from './measureRacket';
+import {measureShoulderTurn} from './measureShoulderTurn';
+
+const RACKET_METRICS: Metric[] = ['racket_angle', 'contact_height_ratio'];
+/** A quarter, with room for the rounding of a sum of weights. */
+const MAX_MISSING_WEIGHT = 0.251;
+
+/** Turns an angle from the lens into one from the net. An uncertain bearing never counts against the player. */
+export function addBearing(
+  turnDegrees: number,
+  bearing: BearingRange,
+  criterion: Criterion,
+): number {
+  const likeliestValue = turnDegrees + getMiddleBearing(bearing);
+  return clampValue(
+    clampValue(likeliestValue, criterion.targetMin, criterion.targetMax),
+    turnDegrees + bearing.minDegrees,
+    turnDegrees + bearing.maxDegrees,
+  );
+}
+
+function sumWeights(criteria: Criterion[]): number {
+  return computeSum(criteria.map(({weight}) => weight));
+}
+
+function checkMissingWeight(missingCriteria: Criterion[]): void {
+  const missingWeight = sumWeights(missingCriteria);
+  const racketWeight = sumWeights(
+    missingCriteria.filter(({metric}) => RACKET_METRICS.includes(metric)),
+  );
+  if (missingWeight > MAX_MISSING_WEIGHT) {
+    throw new AnalysisFailure(
+      racketWeight >= missingWeight / 2 ? 'no_racket' : 'no_person',
+      `cannot measure ${missingCriteria.map(({id}) => id).join(', ')}`,
+    );
+  }
+}
+
+/** Measures each criterion that the clip shows. Fails when over a quarter of the weight is missing. */
+export function measureCriteria(
+  stroke: Stroke,
+  swingSamples: SwingSample[],
+  times: PhaseTimes,
+  bearing: BearingRange,
+): Measurement[] {
+  const samples = addBodyScale(swingSamples);
+  const sampleMeasures: Record<Metric, MeasureSample> = {
+    knee_angle: ({pose}) => measureKneeAngle(pose),
+    elbow_angle: measureElbowAngle,
+    torso_rotation: sample =>
+      measureShoulderTurn(sample, getSideSign(stroke.family)),
+    racket_angle: measureRacketAngle,
+    contact_height_ratio: measureRacketHeight,
+  };
+
+  function measureValue({phase, metric}: Criterion): number | null {
+    const measureSample = sampleMeasures[metric];
+    if (phase === 'contact') {
+      return measureInstant(samples, times.contact, measureSample);
+    }
+    if (phase === 'follow_through') {
+      return measurePosition(samples, times.follow_through, measureSample);
+    }
+    if (times.racketDrop !== null && metric === 'racket_angle') {
+      return measureSample(findNearestSample(samples, times.racketDrop));
+    }
+    return measurePosition(samples, times.backswingEnd, measureSample);
+  }
+
+  const measurements: Measurement[] = [];
+  const missingCriteria: Criterion[] = [];
+  for (const criterion of stroke.criteria) {
+    const value = measureValue(criterion);
+    if (value === null || Number.isNaN(value)) {
+      missingCriteria.push(criterion);
+    } else if (criterion.metric === 'torso_rotation') {
+      measurements.push(
+        createMeasurement(criterion, addBearing(value, bearing, criterion)),
+      );
+    } else {
+      measurements.push(createMeasurement(criterion, value));
+    }
+  }
+  checkMissingWeight(missingCriteria);
+  return measurements;
+}

@@ -1,0 +1,32 @@
+import {AnalysisFailure} from '../AnalysisFailure';
+import {computeSum, findMaxBy} from '../math/statistics';
+import {checkNotFromBehind} from '../validity/checkView';
+import {findSwingCandidates} from './findSwingCandidates';
+import type {SwingCandidate} from './findSwingCandidates';
+import type {PersonTrack} from './PeopleTracker';
+
+/** A reflection or an opponent moves as much as the player; a bystander far less. */
+const MIN_RELATIVE_ACTIVITY = 0.6;
+
+/** Grows with a person's size and time in the picture. */
+function measureProminence(track: PersonTrack): number {
+  return computeSum(track.map(({region}) => region.side));
+}
+
+/** Returns the most prominent of the people who swing. `tracks` must not be empty. */
+export function selectPlayer(tracks: PersonTrack[]): SwingCandidate {
+  const candidates = findSwingCandidates(tracks);
+  if (candidates.length === 0) {
+    // From behind, the body can hide the whole swing.
+    checkNotFromBehind(findMaxBy(tracks, measureProminence));
+    throw new AnalysisFailure('no_swing', 'no racket arm moves fast enough');
+  }
+  const minActivity =
+    MIN_RELATIVE_ACTIVITY * candidates[0].movements[0].activity;
+  const player = findMaxBy(
+    candidates.filter(({movements}) => movements[0].activity >= minActivity),
+    ({track}) => measureProminence(track),
+  );
+  checkNotFromBehind(player.track);
+  return player;
+}
