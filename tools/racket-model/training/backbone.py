@@ -36,6 +36,17 @@ def read_weights() -> dict[str, FloatArray]:
     return weights
 
 
+def get_convolution_weights(
+    weights: dict[str, FloatArray], index: int
+) -> tuple[FloatArray, FloatArray]:
+    bias = weights[f"unknown_{2 * index}"]
+    if index > 0:
+        return weights[f"split_{index}"], bias
+    # NanoDet reads standardised BGR. Its first convolution is adapted to read plain RGB.
+    kernel = weights["split"][:, :, ::-1] / PIXEL_DEVIATION[:, None]
+    return kernel, bias - PIXEL_MEAN @ kernel.sum(axis=(0, 1))
+
+
 class Backbone:
     """Builds the layers in the order in which the graph model numbers its convolutions."""
 
@@ -45,8 +56,7 @@ class Backbone:
 
     def extract_features(self, image: keras.KerasTensor) -> list[keras.KerasTensor]:
         """Returns the feature maps of strides 8 and 16."""
-        features = keras.layers.Rescaling(1 / PIXEL_DEVIATION, -PIXEL_MEAN / PIXEL_DEVIATION)(image)
-        features = self._apply_convolution(features, stride=2, activation=None)
+        features = self._apply_convolution(image, stride=2, activation=None)
         # Pooling commutes with the activation, which then has a quarter of the values to process.
         features = keras.layers.MaxPool2D(3, 2, padding="same")(features)
         features = self._apply_stage(apply_leaky_relu(features), stride=1, block_count=1)
@@ -70,8 +80,7 @@ class Backbone:
     ) -> keras.KerasTensor:
         index = self._convolution_count
         self._convolution_count += 1
-        # NanoDet reads BGR, so the first kernel's input channels are reversed.
-        kernel = self._weights[f"split_{index}"] if index else self._weights["split"][:, :, ::-1]
+        kernel, bias = get_convolution_weights(self._weights, index)
         layer = keras.layers.Conv2D(
             filters=kernel.shape[-1],
             kernel_size=3,
@@ -82,5 +91,5 @@ class Backbone:
             name=f"backbone_{index}",
         )
         features = layer(features)
-        layer.set_weights([kernel, self._weights[f"unknown_{2 * index}"]])
+        layer.set_weights([kernel, bias])
         return features

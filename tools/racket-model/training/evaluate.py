@@ -13,14 +13,14 @@ from training.contract import (
     GRIP_INDEX,
     HEAD_INDEX,
     TIP_INDEX,
-    TORSO_LENGTH_PX,
 )
 from training.dataset import FloatArray, Image, load_dataset
 from training.export import APP_MODEL_PATH
 from training.samples import Sample, compose_batch
 
-# A fifth of a padel racket, which is about 0.95 torso lengths long.
-TOLERANCE_TORSO_LENGTHS = 0.19
+# A padel racket at the crops' typical scale.
+RACKET_LENGTH_PX = 40
+TOLERANCE_RACKET_LENGTHS = 0.2
 CENTROID_RADIUS_PX = 2 * CELL_SIZE_PX
 PRESENCE_THRESHOLD = 0.5
 
@@ -55,11 +55,11 @@ def print_report(batch: Sample, probabilities: FloatArray, shaft_depths: FloatAr
     print(f"detected in {is_detected[is_empty].mean():.1%} of {is_empty.sum()} empty-hand crops")
 
     peaks_px = np.array([[locate_peak(heatmap) for heatmap in row.T] for row in probabilities])
-    errors = np.linalg.norm(peaks_px - batch.keypoints_px, axis=-1)[has_racket] / TORSO_LENGTH_PX
+    errors = np.linalg.norm(peaks_px - batch.keypoints_px, axis=-1)[has_racket] / RACKET_LENGTH_PX
     for name, index in [("tip", TIP_INDEX), ("head", HEAD_INDEX), ("grip", GRIP_INDEX)]:
-        hit_rate = np.mean(errors[:, index] <= TOLERANCE_TORSO_LENGTHS)
+        hit_rate = np.mean(errors[:, index] <= TOLERANCE_RACKET_LENGTHS)
         median_error = np.median(errors[:, index])
-        print(f"{name}: {hit_rate:.1%} within tolerance, median error {median_error:.3f} torsos")
+        print(f"{name}: {hit_rate:.1%} within tolerance, median error {median_error:.3f} rackets")
 
     depth_error = np.abs(shaft_depths - batch.shaft_depth)[has_racket].mean()
     baseline_error = np.abs(batch.shaft_depth[has_racket]).mean()

@@ -10,8 +10,8 @@ NEWTON_SCHULZ_ITERATION_COUNT = 5
 
 # Step lengths as a fraction of each kernel's initial norm. The backbone's scales differ
 # from layer to layer, since its batch normalisation is folded into its kernels.
-BACKBONE_LEARNING_RATE = 0.004
-DECODER_LEARNING_RATE = 0.012
+BACKBONE_LEARNING_RATE = 0.0035
+DECODER_LEARNING_RATE = 0.01
 WEIGHT_DECAY = 0.08
 ADAM_LEARNING_RATE = 0.002
 

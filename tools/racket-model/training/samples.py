@@ -14,7 +14,7 @@ from training.backdrops import (
     sample_item,
 )
 from training.camera import simulate_camera
-from training.contract import GRID_SIZE, GRIP_INDEX, HEAD_INDEX, TORSO_LENGTH_PX
+from training.contract import GRID_SIZE, GRIP_INDEX, HEAD_INDEX
 from training.dataset import Dataset, FloatArray, Image, Scene
 from training.layers import (
     CROP_CENTER,
@@ -35,10 +35,13 @@ COLOR_MATCH_PROBABILITY = 0.15
 MOTTLING_PROBABILITY = 0.5
 BALL_PROBABILITY = 0.3
 
-# The pose model's wrist error: quantiles, and the distance at each in torso lengths.
-WRIST_ERROR_QUANTILES = ([0, 0.6, 0.85, 1], [0, 0.13, 0.3, 0.8])
+# Between the rig's hip and shoulder joints, which are not the pose model's landmarks.
+RIG_TORSO_LENGTH_PX = 40
+ARM_BLUR_RADIUS_PX = (16, 36)
+# The pose model's wrist error: quantiles, and the distance in pixels at each.
+WRIST_ERROR_QUANTILES = ([0, 0.6, 0.85, 1], [0, 5.2, 12, 32])
 # Presence falls from 1 to 0 as the grip's distance from the centre crosses this range.
-GRIP_DISTANCE_TORSO_LENGTHS = [0.8, 1.1]
+GRIP_DISTANCE_PX = [32, 44]
 # Presence rises from 0 to 1 as the racket's visible area crosses this range.
 VISIBLE_AREA_PX = [15, 50]
 
@@ -54,10 +57,10 @@ class Sample(NamedTuple):
 
 
 def create_crop_transform(scene: Scene, wrist: FloatArray, rng: Generator) -> FloatArray:
-    error_px = np.interp(rng.random(), *WRIST_ERROR_QUANTILES) * TORSO_LENGTH_PX
+    error_px = np.interp(rng.random(), *WRIST_ERROR_QUANTILES)
     direction = rng.normal(size=2)
     target = CROP_CENTER + error_px * direction / np.hypot(*direction)
-    scale = TORSO_LENGTH_PX / scene.torso_length_px * rng.lognormal(0.04, 0.12)
+    scale = RIG_TORSO_LENGTH_PX / scene.torso_length_px * rng.lognormal(0.04, 0.12)
     aspect = rng.lognormal(0, 0.04) * (-1 if rng.random() < MIRROR_PROBABILITY else 1)
     return create_transform(wrist, target, rng.normal(0, 0.13), scale * aspect, scale)
 
@@ -77,9 +80,9 @@ def mottle_layer(layer: Image, dataset: Dataset, rng: Generator) -> Image:
 
 
 def compute_presence(racket_layer: Image, grip_px: FloatArray) -> float:
-    distance = np.hypot(*(grip_px - CROP_CENTER)) / TORSO_LENGTH_PX
+    distance_px = np.hypot(*(grip_px - CROP_CENTER))
     area_px = cv2.sumElems(racket_layer)[3] / 255
-    proximity = np.interp(distance, GRIP_DISTANCE_TORSO_LENGTHS, [1, 0])
+    proximity = np.interp(distance_px, GRIP_DISTANCE_PX, [1, 0])
     return float(proximity * np.interp(area_px, VISIBLE_AREA_PX, [0, 1]))
 
 
@@ -102,7 +105,7 @@ def compose_sample(dataset: Dataset, rng: Generator) -> Sample:
         racket_layer.fill(0)
     if rng.random() < MOTION_BLUR_PROBABILITY:
         motion = sample_motion(transform_points(transform, wrist), rng)
-        body_layer = blur_around_pivot(body_layer, motion, rng.uniform(0.4, 0.9) * TORSO_LENGTH_PX)
+        body_layer = blur_around_pivot(body_layer, motion, rng.uniform(*ARM_BLUR_RADIUS_PX))
         racket_layer = blur_layer(racket_layer, motion)
     player_layer = composite_layers(body_layer, racket_layer)
     if rng.random() < MOTTLING_PROBABILITY:
@@ -113,7 +116,7 @@ def compose_sample(dataset: Dataset, rng: Generator) -> Sample:
         backdrop = match_mean_color(backdrop, racket.sprite.pixels, rng)
     image = composite_layers(backdrop, player_layer)
     if rng.random() < BALL_PROBABILITY:
-        image = add_ball(image, rng.normal(keypoints_px[HEAD_INDEX], TORSO_LENGTH_PX / 2), rng)
+        image = add_ball(image, rng.normal(keypoints_px[HEAD_INDEX], RIG_TORSO_LENGTH_PX / 3), rng)
 
     return Sample(
         image=simulate_camera(image, rng),

@@ -19,7 +19,7 @@ from training.samples import Sample, compose_batch
 
 BATCH_SIZE = 24
 WARMUP_STEP_COUNT = 40
-DECAY_FRACTION = 0.8
+DECAY_FRACTION = 0.6
 CHECKPOINT_INTERVAL_STEPS = 100
 
 
@@ -65,7 +65,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--data", type=Path, default=Path("output/training"))
     parser.add_argument("--weights", type=Path, default=Path("output/racket.weights.h5"))
-    parser.add_argument("--steps", type=int, default=10000)
+    parser.add_argument("--steps", type=int, default=12500)
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--threads", type=int, default=2)
     arguments = parser.parse_args()
