@@ -16,8 +16,11 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Defaults to "Cancel". */
+  dismissLabel?: string;
+  /** When false, a tap outside the dialog and Android's back button do not call `onDismiss`. */
+  isDismissable?: boolean;
   onConfirm(): void;
-  /** Called for Cancel, a tap outside the dialog and Android's back button. */
   onDismiss(): void;
 }
 
@@ -26,6 +29,8 @@ export function ConfirmationDialog({
   title,
   message,
   confirmLabel,
+  dismissLabel,
+  isDismissable = true,
   onConfirm,
   onDismiss,
 }: Props): ReactElement {
@@ -34,6 +39,7 @@ export function ConfirmationDialog({
     <Portal>
       <Modal
         visible={isVisible}
+        dismissable={isDismissable}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         style={styles.modal}>
@@ -58,7 +64,7 @@ export function ConfirmationDialog({
             <PrimaryButton isCompact label={confirmLabel} onPress={onConfirm} />
             <SecondaryButton
               isCompact
-              label={t('common.cancel')}
+              label={dismissLabel ?? t('common.cancel')}
               onPress={onDismiss}
             />
           </ScrollView>

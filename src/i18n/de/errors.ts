@@ -19,6 +19,14 @@ export const errors = {
       'Diese Ansicht ließ sich nicht anzeigen. Deine Clips und Scores sind sicher.',
     backToHome: 'Zur Startseite',
   },
+  unsavedRecording: {
+    title: 'Dein Clip ist noch nicht gespeichert',
+    saveFailed:
+      'Das Speichern hat nicht geklappt, aber die Aufnahme ist noch da. Versuch es noch einmal.',
+    storageFull:
+      'Der Speicher deines Handys ist voll. Lass Palascope geöffnet, schaff Platz und versuch es noch einmal.',
+    discard: 'Aufnahme verwerfen',
+  },
   settingsNotSaved: 'Deine letzte Änderung wurde nicht gespeichert.',
   clipTooLarge:
     'Dieses Video ist größer als {{megabytes}} MB. Kürze es auf einen Schlag und importiere es erneut.',

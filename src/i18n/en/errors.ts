@@ -18,6 +18,14 @@ export const errors = {
     message: 'This screen couldn’t be shown. Your clips and scores are safe.',
     backToHome: 'Back to Home',
   },
+  unsavedRecording: {
+    title: 'Your clip isn’t saved yet',
+    saveFailed:
+      'Saving didn’t work, but the recording is still here. Try again.',
+    storageFull:
+      'Your phone’s storage is full. Leave Palascope open, free up some space and try again.',
+    discard: 'Discard recording',
+  },
   settingsNotSaved: 'Your latest change couldn’t be saved.',
   clipTooLarge:
     'This video is over {{megabytes}} MB. Trim it to one stroke and import it again.',

@@ -19,6 +19,14 @@ export const errors = {
       'No se ha podido mostrar esta pantalla. Tus vídeos y notas están a salvo.',
     backToHome: 'Volver al inicio',
   },
+  unsavedRecording: {
+    title: 'Tu vídeo aún no está guardado',
+    saveFailed:
+      'No se ha podido guardar, pero la grabación sigue aquí. Vuelve a intentarlo.',
+    storageFull:
+      'No queda espacio en tu móvil. Sin cerrar Palascope, libera un poco y vuelve a intentarlo.',
+    discard: 'Descartar grabación',
+  },
   settingsNotSaved: 'No se ha podido guardar tu último cambio.',
   clipTooLarge:
     'Este vídeo ocupa más de {{megabytes}} MB. Recórtalo a un solo golpe y vuelve a importarlo.',

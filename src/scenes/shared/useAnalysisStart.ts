@@ -6,14 +6,17 @@ import {useSnackbar} from 'components/Snackbar';
 import {
   MAX_CLIP_MEGABYTES,
   useAppDispatch,
-  type AppThunk,
-  type StartResult,
+  type StartFailure,
+  type StartThunk,
 } from 'data';
 import {useSceneNavigation} from 'scenes/routes';
 
 interface AnalysisStart {
-  /** Dispatches `thunk`, then opens Analysing or reports why the analysis did not start. */
-  startAnalysis(thunk: AppThunk<Promise<StartResult>>): Promise<void>;
+  /** Dispatches `thunk` and opens Analysing. The default `onFailure` tells the player the cause. */
+  startAnalysis(
+    thunk: StartThunk,
+    onFailure?: (failure: StartFailure) => void,
+  ): Promise<void>;
   isStarting: boolean;
 }
 
@@ -35,10 +38,8 @@ export function useAnalysisStart(): AnalysisStart {
     });
   }
 
-  function handleResult(result: StartResult): void {
-    switch (result.status) {
-      case 'started':
-        return openAnalysing(result.analysisId);
+  function reportFailure(failure: StartFailure): void {
+    switch (failure) {
       case 'quota_exhausted':
         return navigation.navigate('Paywall');
       case 'storage_full':
@@ -53,12 +54,17 @@ export function useAnalysisStart(): AnalysisStart {
   }
 
   async function startAnalysis(
-    thunk: AppThunk<Promise<StartResult>>,
+    thunk: StartThunk,
+    onFailure = reportFailure,
   ): Promise<void> {
     setIsStarting(true);
     const result = await dispatch(thunk);
     setIsStarting(false);
-    handleResult(result);
+    if (result.status === 'started') {
+      openAnalysing(result.analysisId);
+    } else {
+      onFailure(result.status);
+    }
   }
 
   return {startAnalysis, isStarting};

@@ -28,6 +28,12 @@ export function discardAnalysis(analysisId: string): AppThunk<Promise<void>> {
   };
 }
 
+/** Removes the files that the picker and the camera have left. Never rejects. */
+export function discardTemporaryClips(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {fileStore}) =>
+    fileStore.clearTemporaryFiles().catch(logCleanupError);
+}
+
 export function deleteAnalysis(analysisId: string): DeleteThunk {
   return async (dispatch, _, services) => {
     try {

@@ -6,6 +6,7 @@ import {
 import {finishAnalysis} from '../actions';
 import {selectAnalysis} from '../progressSelectors';
 import type {AppThunk} from '../types';
+import {discardTemporaryClips} from './deleteData';
 import {runPendingAnalysis} from './runAnalysis';
 
 /**
@@ -21,7 +22,7 @@ export function recoverAtLaunch(): AppThunk {
       dispatch(finishAnalysis(savedAnalysis));
     }
     context.analysisQueue.enqueueTask(async () => {
-      await context.fileStore.clearTemporaryFiles().catch(logCleanupError);
+      await dispatch(discardTemporaryClips());
       await context.flushState();
       await removeOrphanedFiles(context, pending?.id).catch(logCleanupError);
     });

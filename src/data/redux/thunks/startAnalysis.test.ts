@@ -128,7 +128,7 @@ it.each([
   {freeBytes: 99_999_999, expectedStatus: 'storage_full'},
   {freeBytes: 100_000_000, expectedStatus: 'allowed'},
 ])(
-  'answers $expectedStatus to a recording with $freeBytes free bytes',
+  'returns $expectedStatus for a recording with $freeBytes free bytes',
   async ({freeBytes, expectedStatus}) => {
     services.fileStore.setFreeBytes(freeBytes);
 
@@ -146,13 +146,24 @@ it('does not open the picker when storage is full', async () => {
   expect(pickClip).not.toHaveBeenCalled();
 });
 
-it('leaves no partial clip when storage runs out during the move', async () => {
+it('keeps the recording and no partial copy when storage runs out during the move', async () => {
   const clip = services.fileStore.createTemporaryClip();
   services.fileStore.setFreeBytes(0);
 
   const {status} = await store.dispatch(acceptRecordedClip('forehand', clip));
 
   expect(status).toBe('storage_full');
+  expect(listAllFiles()).toEqual([clip.absolutePath]);
+});
+
+it('removes the copy that the picker made when its move fails', async () => {
+  jest
+    .spyOn(services.fileStore, 'moveTemporaryFile')
+    .mockRejectedValue(new Error('EIO'));
+
+  const {status} = await store.dispatch(importClip('forehand'));
+
+  expect(status).toBe('failed');
   expect(listAllFiles()).toEqual([]);
 });
 

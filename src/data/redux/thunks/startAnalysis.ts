@@ -1,6 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
 
-import {logCleanupError, saveClip} from 'data/repositories/analysisRepository';
+import {saveClip} from 'data/repositories/analysisRepository';
 import {isClipTooLarge, isStorageFull} from 'data/repositories/storageSpace';
 import type {AnalysisInput} from 'features/history';
 import type {StrokeId} from 'features/strokes';
@@ -10,23 +10,22 @@ import {beginAnalysis} from '../pendingAnalysis';
 import {updateRuntime} from '../runtime';
 import {selectCanAnalyzeOwnClip} from '../subscription';
 import type {AppThunk} from '../types';
-import {discardAnalysis} from './deleteData';
+import {discardAnalysis, discardTemporaryClips} from './deleteData';
 import {runPendingAnalysis} from './runAnalysis';
 
-export type StartResult =
-  | {status: 'started'; analysisId: string}
-  | {
-      status:
-        | 'cancelled'
-        /** Another analysis is starting or processing. */
-        | 'busy'
-        | 'quota_exhausted'
-        | 'storage_full'
-        | 'too_large'
-        | 'failed';
-    };
+export type StartFailure =
+  | 'cancelled'
+  /** Another analysis is starting or processing. */
+  | 'busy'
+  | 'quota_exhausted'
+  | 'storage_full'
+  | 'too_large'
+  | 'failed';
 
-type StartThunk = AppThunk<Promise<StartResult>>;
+type StartResult =
+  {status: 'started'; analysisId: string} | {status: StartFailure};
+
+export type StartThunk = AppThunk<Promise<StartResult>>;
 
 export function checkOwnClipAllowed(): AppThunk<
   Promise<'allowed' | 'quota_exhausted' | 'storage_full'>
@@ -45,19 +44,33 @@ export function importClip(strokeId: StrokeId): StartThunk {
     if (status !== 'allowed') {
       return {status};
     }
-    const clip = await clipPicker.pickClip();
-    return clip
-      ? dispatch(startOwnAnalysis(strokeId, clip))
-      : {status: 'cancelled'};
+    try {
+      const clip = await clipPicker.pickClip();
+      if (!clip) {
+        return {status: 'cancelled'};
+      }
+      return isClipTooLarge(clip)
+        ? {status: 'too_large'}
+        : await dispatch(startOwnAnalysis(strokeId, clip));
+    } finally {
+      await dispatch(discardTemporaryClips());
+    }
   });
 }
 
-/** Keeps the clip even if Pro has expired since `checkOwnClipAllowed`; the run checks again. */
+/**
+ * `clip` is the only copy of the recording, so its file stays unless the analysis
+ * starts. For the same reason the quota is checked by the run, not here.
+ */
 export function acceptRecordedClip(
   strokeId: StrokeId,
   clip: TemporaryClip,
 ): StartThunk {
-  return guardStart(startOwnAnalysis(strokeId, clip));
+  return guardStart(async dispatch => {
+    const result = await dispatch(startOwnAnalysis(strokeId, clip));
+    await dispatch(discardTemporaryClips());
+    return result;
+  });
 }
 
 export function startReferenceAnalysis(strokeId: StrokeId): StartThunk {
@@ -73,7 +86,7 @@ export function startReferenceAnalysis(strokeId: StrokeId): StartThunk {
   );
 }
 
-/** Allows one start at a time, and removes its temporary files however it ends. */
+/** Allows one start at a time, and maps a rejection to a `StartFailure`. */
 function guardStart(startThunk: StartThunk): StartThunk {
   return async (dispatch, getState, {fileStore}) => {
     const {pendingAnalysis: pending, runtime} = getState();
@@ -87,7 +100,6 @@ function guardStart(startThunk: StartThunk): StartThunk {
       const isFull = await isStorageFull(fileStore);
       return {status: isFull ? 'storage_full' : 'failed'};
     } finally {
-      await fileStore.clearTemporaryFiles().catch(logCleanupError);
       dispatch(updateRuntime({isStartingAnalysis: false}));
     }
   };
@@ -95,11 +107,8 @@ function guardStart(startThunk: StartThunk): StartThunk {
 
 function startOwnAnalysis(strokeId: StrokeId, clip: TemporaryClip): StartThunk {
   return async (dispatch, getState, context) => {
-    if (isClipTooLarge(clip)) {
-      return {status: 'too_large'};
-    }
     const id = nanoid();
-    // Queued, so that the launch cleanup cannot take the clip for an orphan.
+    // Queued, so that the launch cleanup cannot remove the clip as orphaned.
     const videoPath = await context.analysisQueue.enqueueTask(() =>
       saveClip(context, id, clip),
     );
