@@ -6,7 +6,7 @@ export const about = {
   },
   scope: {
     title: 'Was es nicht macht',
-    text: 'Palascope ist kein Match-Tracker, zählt keine Schläge und ersetzt keinen Coach.',
+    text: 'Palascope ist kein Match-Tracker, zählt keine Schläge und ersetzt keinen Trainer.',
   },
   score: {
     title: 'So liest du deinen Score',

@@ -18,7 +18,7 @@ export const feedback = {
     follow_through: 'Im Ausschwung fehlt nur wenig zum Ziel.',
   },
   fineTuningReason:
-    'Alle Messwerte liegen im Ziel. Dieser ist am nächsten am Rand.',
+    'Alle Messwerte liegen im Zielbereich. Dieser ist am nächsten am Rand.',
   fineTuning: {
     preparation_torso_rotation: {
       too_low: 'Dreh dich einen Tick weiter',
@@ -58,7 +58,7 @@ export const feedback = {
     },
     follow_through_torso_rotation: {
       too_low: 'Bleib einen Tick länger seitlich',
-      too_high: 'Dreh einen Tick weiter durch',
+      too_high: 'Dreh die Schultern einen Tick weiter mit',
     },
     follow_through_contact_height_ratio: {
       too_low: 'Schwing einen Tick höher aus',
@@ -68,7 +68,7 @@ export const feedback = {
   metric: {
     knee_angle: 'Knie',
     contact_height_ratio: 'Schläger',
-    racket_angle: 'Schlägerneigung',
+    racket_angle: 'Schlägerspitze',
     elbow_angle: 'Ellbogen',
     torso_rotation: 'Schulterdrehung',
   },

@@ -68,7 +68,7 @@ export const feedback = {
   metric: {
     knee_angle: 'Knees',
     contact_height_ratio: 'Racket',
-    racket_angle: 'Racket tilt',
+    racket_angle: 'Racket tip',
     elbow_angle: 'Elbow',
     torso_rotation: 'Shoulder turn',
   },
@@ -84,7 +84,7 @@ export const feedback = {
     shoulder: {value: 'shoulder height', rangeEnd: 'shoulder'},
     chin: {value: 'chin height', rangeEnd: 'chin'},
     eyes: {value: 'eye height', rangeEnd: 'eyes'},
-    crown: {value: 'head height', rangeEnd: 'head'},
+    crown: {value: 'top of head', rangeEnd: 'top of head'},
     justOverhead: {value: 'just overhead', rangeEnd: 'just overhead'},
     overhead: {value: 'overhead', rangeEnd: 'overhead'},
     highOverhead: {value: 'high overhead', rangeEnd: 'high overhead'},

@@ -10,7 +10,7 @@ export const about = {
   },
   score: {
     title: 'Cómo leer tu nota',
-    text: 'Cada golpe tiene sus propios objetivos, basados en consejos habituales de entrenamiento. Una sola cámara solo puede estimar los ángulos, así que graba siempre desde el mismo sitio y fíate más de la tendencia que de una sola nota.',
+    text: 'Cada golpe tiene sus propios objetivos, basados en consejos habituales de entrenamiento. Una sola cámara solo puede estimar los ángulos, así que graba siempre desde el mismo sitio y fíate más de tu evolución que de una sola nota.',
   },
   licenses: 'Licencias de código abierto',
 };

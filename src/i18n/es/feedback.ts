@@ -68,11 +68,11 @@ export const feedback = {
   metric: {
     knee_angle: 'Rodillas',
     contact_height_ratio: 'Pala',
-    racket_angle: 'Ángulo de pala',
+    racket_angle: 'Punta de la pala',
     elbow_angle: 'Codo',
     torso_rotation: 'Giro de hombros',
   },
-  range: 'de {{min}} a {{max}}',
+  range: 'entre {{min}} y {{max}}',
   height: {
     shin: {value: 'altura de la espinilla', rangeEnd: 'espinilla'},
     knee: {value: 'altura de la rodilla', rangeEnd: 'rodilla'},
@@ -86,10 +86,13 @@ export const feedback = {
     eyes: {value: 'altura de los ojos', rangeEnd: 'ojos'},
     crown: {value: 'altura de la coronilla', rangeEnd: 'coronilla'},
     justOverhead: {
-      value: 'sobre la cabeza',
-      rangeEnd: 'sobre la cabeza',
+      value: 'justo sobre la cabeza',
+      rangeEnd: 'justo sobre la cabeza',
     },
-    overhead: {value: 'bien arriba', rangeEnd: 'bien arriba'},
+    overhead: {
+      value: 'por encima de la cabeza',
+      rangeEnd: 'por encima de la cabeza',
+    },
     highOverhead: {value: 'muy arriba', rangeEnd: 'muy arriba'},
     fullReach: {value: 'alcance máximo', rangeEnd: 'alcance máximo'},
     beyondReach: {value: 'fuera de alcance', rangeEnd: 'fuera de alcance'},

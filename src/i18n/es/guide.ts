@@ -31,8 +31,8 @@ export const guide = {
     caption: 'Deja el sol detrás del móvil.',
   },
   feed: {
-    waist: 'Pide una bola fácil a la cintura',
-    chest: 'Pide una bola fácil al pecho',
+    waist: 'Bola fácil a la altura de la cintura',
+    chest: 'Bola fácil a la altura del pecho',
     lob: 'Pide un globo fácil',
   },
   import: 'Importar',

@@ -55,7 +55,7 @@ export const bandeja = {
     },
   },
   contact_racket_angle: {
-    praise: 'Dein Schläger ist für den Slice gut geneigt',
+    praise: 'Dein Schläger zeigt im Treffpunkt zur Seite',
     too_low: {
       instruction: 'Halte den Schlägerkopf oben',
       reason: 'Im Treffpunkt hängt er zu tief.',
@@ -73,7 +73,7 @@ export const bandeja = {
     },
     too_high: {
       instruction: 'Schwing nach vorn durch',
-      reason: 'Dein Schläger bleibt oben am Treffpunkt stehen.',
+      reason: 'Nach dem Treffpunkt bleibt dein Schläger zu hoch.',
     },
   },
 };

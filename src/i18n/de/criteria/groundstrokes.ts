@@ -32,7 +32,7 @@ export const groundstrokes = {
       },
       too_high: {
         instruction: 'Dreh die Schultern weniger',
-        reason: 'Du drehst so weit, dass du zu spät am Ball bist.',
+        reason: 'So weit eingedreht bist du leicht zu spät am Ball.',
       },
     },
     preparation_elbow_angle: {
@@ -62,19 +62,19 @@ export const groundstrokes = {
     contact_racket_angle: {
       praise: 'Dein Schläger liegt im Treffpunkt waagerecht',
       too_low: {
-        instruction: 'Halte das Handgelenk fest',
+        instruction: 'Halte das Handgelenk stabil',
         reason: 'Der Schlägerkopf hängt im Treffpunkt nach unten.',
       },
       too_high: {
-        instruction: 'Führ den Schläger flacher',
-        reason: 'Der Schlägerkopf steht im Treffpunkt zu steil.',
+        instruction: 'Halte den Schläger waagerecht',
+        reason: 'Seine Spitze zeigt im Treffpunkt zu weit nach oben.',
       },
     },
     follow_through_contact_height_ratio: {
       praise: 'Du schwingst in Richtung Ziel aus',
       too_low: {
         instruction: 'Schwing nach vorn durch',
-        reason: 'Dein Schläger endet zu tief.',
+        reason: 'Dein Schwung endet zu tief.',
       },
       too_high: {
         instruction: 'Schwing auf Schulterhöhe aus',
@@ -111,7 +111,7 @@ export const groundstrokes = {
       praise: 'Dein Arm ist im Treffpunkt lang',
       too_low: {
         instruction: 'Streck den Arm',
-        reason: 'Dein Ellbogen geht voran und ist im Treffpunkt gebeugt.',
+        reason: 'Dein Ellbogen ist im Treffpunkt noch gebeugt.',
       },
       too_high: {
         instruction: 'Lass den Ellbogen locker',
@@ -133,7 +133,7 @@ export const groundstrokes = {
       praise: 'Du schwingst lang nach vorn aus',
       too_low: {
         instruction: 'Schwing nach vorn durch',
-        reason: 'Du hackst nach unten und endest zu tief.',
+        reason: 'Du hackst nach unten, dein Schwung endet zu tief.',
       },
       too_high: {
         instruction: 'Schwing auf Schulterhöhe aus',

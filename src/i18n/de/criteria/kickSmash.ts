@@ -66,7 +66,7 @@ export const kickSmash = {
     },
   },
   follow_through_torso_rotation: {
-    praise: 'Du drehst kontrolliert aus',
+    praise: 'Du beendest die Drehung kontrolliert',
     too_low: {
       instruction: 'Bleib länger seitlich',
       reason: 'Du drehst zu weit auf, der Ball bekommt weniger Kick.',

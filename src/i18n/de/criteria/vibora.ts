@@ -55,24 +55,24 @@ export const vibora = {
     },
   },
   contact_racket_angle: {
-    praise: 'Dein Schläger kommt seitlich an den Ball',
+    praise: 'Dein Schläger zeigt im Treffpunkt zur Seite',
     too_low: {
       instruction: 'Halte den Schlägerkopf oben',
-      reason: 'Im Treffpunkt taucht er unter den Ball.',
+      reason: 'Im Treffpunkt fällt er unter das Handgelenk.',
     },
     too_high: {
       instruction: 'Schneide den Ball seitlich an',
-      reason: 'Dein Schläger steht zu steil, der Ball bleibt gerade.',
+      reason: 'Dein Schläger steht im Treffpunkt zu steil.',
     },
   },
   follow_through_torso_rotation: {
-    praise: 'Du drehst voll durch den Schlag',
+    praise: 'Deine Schultern drehen bis zum Ende mit',
     too_low: {
       instruction: 'Bleib im Gleichgewicht',
       reason: 'Nach dem Treffpunkt drehst du zu weit.',
     },
     too_high: {
-      instruction: 'Dreh durch den Schlag',
+      instruction: 'Dreh die Schultern ganz mit',
       reason: 'Deine Schultern stoppen, bevor sie zum Netz zeigen.',
     },
   },

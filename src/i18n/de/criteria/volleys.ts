@@ -5,8 +5,8 @@ const racketInPreparation = {
     reason: 'Beim Ausholen ist der Schlägerkopf zu tief.',
   },
   too_high: {
-    instruction: 'Neig den Schläger leicht zurück',
-    reason: 'Beim Ausholen steht er kerzengerade.',
+    instruction: 'Senk die Schlägerspitze etwas',
+    reason: 'Beim Ausholen steht dein Schläger kerzengerade.',
   },
 };
 
@@ -17,7 +17,7 @@ const kneesAtContact = {
     reason: 'Im Treffpunkt sackst du zu tief ein.',
   },
   too_high: {
-    instruction: 'Geh tief in den Ball',
+    instruction: 'Mach einen tiefen Schritt zum Ball',
     reason: 'Du spielst den Volley aufrecht und nur aus dem Arm.',
   },
 };
@@ -29,15 +29,15 @@ const racketAtContact = {
     reason: 'Im Treffpunkt gehört er deutlich über das Handgelenk.',
   },
   too_high: {
-    instruction: 'Neig den Schläger zur Seite',
-    reason: 'Er steht so steil, dass du den Ball nur schiebst.',
+    instruction: 'Zeig mit dem Schläger mehr zur Seite',
+    reason: 'Im Treffpunkt steht er zu steil.',
   },
 };
 
 export const volleys = {
   fh_volley: {
     preparation_torso_rotation: {
-      praise: 'Du bereitest mit kurzer Schulterdrehung vor',
+      praise: 'Du holst mit kurzer Schulterdrehung aus',
       too_low: {
         instruction: 'Dreh die Schultern mit',
         reason: 'Du holst nur mit dem Arm aus.',
@@ -128,8 +128,8 @@ export const volleys = {
         reason: 'Du drehst zu früh auf. Zieh den freien Arm nach hinten.',
       },
       too_high: {
-        instruction: 'Geh durch den Volley durch',
-        reason: 'Nach dem Treffpunkt bleiben deine Schultern zu.',
+        instruction: 'Geh mit dem Körper in den Volley',
+        reason: 'Nach dem Treffpunkt bleiben deine Schultern eingedreht.',
       },
     },
   },

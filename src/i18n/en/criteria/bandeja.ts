@@ -55,7 +55,7 @@ export const bandeja = {
     },
   },
   contact_racket_angle: {
-    praise: 'Your racket is tilted well for slice',
+    praise: 'Your racket points out to the side at contact',
     too_low: {
       instruction: 'Keep the racket head up',
       reason: 'It droops at contact.',
@@ -73,7 +73,7 @@ export const bandeja = {
     },
     too_high: {
       instruction: 'Swing through the ball',
-      reason: 'Your racket stops up where it met the ball.',
+      reason: 'Your racket stays too high after contact.',
     },
   },
 };

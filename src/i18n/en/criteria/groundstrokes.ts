@@ -11,7 +11,7 @@ const kneesAtContact = {
 };
 
 const heightAtContact = {
-  praise: 'You meet the ball around waist height',
+  praise: 'You meet the ball around hip height',
   too_low: {
     instruction: 'Take the ball earlier',
     reason: 'It drops too low before you hit it.',
@@ -32,7 +32,7 @@ export const groundstrokes = {
       },
       too_high: {
         instruction: 'Turn your shoulders less',
-        reason: 'You turn so far that you get to the ball late.',
+        reason: 'Turning that far can make you late for the ball.',
       },
     },
     preparation_elbow_angle: {
@@ -63,11 +63,11 @@ export const groundstrokes = {
       praise: 'Your racket is level at contact',
       too_low: {
         instruction: 'Keep a firm wrist',
-        reason: 'The racket head drops at contact and scoops the ball.',
+        reason: 'The racket head drops below your wrist at contact.',
       },
       too_high: {
         instruction: 'Level your racket',
-        reason: 'The head points up at contact, so you chop the ball.',
+        reason: 'Its tip points up too steeply at contact.',
       },
     },
     follow_through_contact_height_ratio: {
@@ -111,7 +111,7 @@ export const groundstrokes = {
       praise: 'Your arm is long at contact',
       too_low: {
         instruction: 'Extend your arm',
-        reason: 'Your elbow leads and is still bent at contact.',
+        reason: 'Your elbow is still bent at contact.',
       },
       too_high: {
         instruction: 'Relax your elbow',

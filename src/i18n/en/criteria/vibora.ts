@@ -55,14 +55,14 @@ export const vibora = {
     },
   },
   contact_racket_angle: {
-    praise: 'Your racket comes round the side of the ball',
+    praise: 'Your racket points out to the side at contact',
     too_low: {
       instruction: 'Keep the racket head up',
-      reason: 'It dips under the ball at contact.',
+      reason: 'It drops below your wrist at contact.',
     },
     too_high: {
       instruction: 'Cut round the side of the ball',
-      reason: 'Your racket is too upright, so you hit flat.',
+      reason: 'Your racket is too upright at contact.',
     },
   },
   follow_through_torso_rotation: {

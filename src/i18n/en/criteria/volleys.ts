@@ -5,7 +5,7 @@ const racketInPreparation = {
     reason: 'Its head is too low as you prepare.',
   },
   too_high: {
-    instruction: 'Tilt the racket back a little',
+    instruction: 'Lower the racket tip a little',
     reason: 'It stands bolt upright as you prepare.',
   },
 };
@@ -29,8 +29,8 @@ const racketAtContact = {
     reason: 'At contact it should be well above your wrist.',
   },
   too_high: {
-    instruction: 'Tilt the racket to the side',
-    reason: 'It is so upright that you push the ball flat.',
+    instruction: 'Point the racket more to the side',
+    reason: 'It stands too upright at contact.',
   },
 };
 

@@ -55,7 +55,7 @@ export const bandeja = {
     },
   },
   contact_racket_angle: {
-    praise: 'Inclinas bien la pala para cortar',
+    praise: 'Tu pala apunta hacia el lado en el impacto',
     too_low: {
       instruction: 'Mantén la pala arriba',
       reason: 'La cabeza de la pala se cae en el impacto.',
@@ -73,7 +73,7 @@ export const bandeja = {
     },
     too_high: {
       instruction: 'Acompaña la bola',
-      reason: 'La pala se queda arriba, en el punto de impacto.',
+      reason: 'La pala se queda demasiado alta tras el impacto.',
     },
   },
 };

@@ -11,7 +11,7 @@ const kneesAtContact = {
 };
 
 const heightAtContact = {
-  praise: 'Impactas a la altura de la cintura',
+  praise: 'Impactas a buena altura',
   too_low: {
     instruction: 'Golpea la bola antes',
     reason: 'Baja demasiado antes de que la golpees.',
@@ -32,7 +32,7 @@ export const groundstrokes = {
       },
       too_high: {
         instruction: 'Gira menos los hombros',
-        reason: 'Giras tanto que llegas tarde a la bola.',
+        reason: 'Con tanto giro es fácil llegar tarde a la bola.',
       },
     },
     preparation_elbow_angle: {
@@ -52,7 +52,7 @@ export const groundstrokes = {
       praise: 'Guardas buena distancia con la bola',
       too_low: {
         instruction: 'Sepárate de la bola',
-        reason: 'La tienes tan cerca que golpeas encogido.',
+        reason: 'La tienes tan cerca que encoges el brazo.',
       },
       too_high: {
         instruction: 'Acércate a la bola',
@@ -67,7 +67,7 @@ export const groundstrokes = {
       },
       too_high: {
         instruction: 'Lleva la pala más horizontal',
-        reason: 'La cabeza apunta hacia arriba en el impacto.',
+        reason: 'La pala apunta demasiado hacia arriba en el impacto.',
       },
     },
     follow_through_contact_height_ratio: {
@@ -111,7 +111,7 @@ export const groundstrokes = {
       praise: 'Impactas con el brazo largo',
       too_low: {
         instruction: 'Estira el brazo',
-        reason: 'El codo va por delante y llega doblado al impacto.',
+        reason: 'El codo sigue doblado en el impacto.',
       },
       too_high: {
         instruction: 'Relaja el codo',

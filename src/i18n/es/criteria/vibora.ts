@@ -39,7 +39,7 @@ export const vibora = {
       reason: 'La bola baja demasiado antes de que la golpees.',
     },
     too_high: {
-      instruction: 'Deja bajar la bola hasta los ojos',
+      instruction: 'Deja bajar más la bola',
       reason: 'Tan arriba no puedes cortarla por el costado.',
     },
   },
@@ -55,14 +55,14 @@ export const vibora = {
     },
   },
   contact_racket_angle: {
-    praise: 'Tu pala entra por el costado de la bola',
+    praise: 'Tu pala apunta hacia el lado en el impacto',
     too_low: {
       instruction: 'Mantén la pala arriba',
-      reason: 'En el impacto se mete por debajo de la bola.',
+      reason: 'En el impacto cae por debajo de la muñeca.',
     },
     too_high: {
       instruction: 'Corta la bola por el costado',
-      reason: 'La pala va tan vertical que el golpe sale plano.',
+      reason: 'La pala llega demasiado vertical al impacto.',
     },
   },
   follow_through_torso_rotation: {

@@ -5,7 +5,7 @@ const racketInPreparation = {
     reason: 'Preparas con la cabeza de la pala demasiado baja.',
   },
   too_high: {
-    instruction: 'Inclina un poco la pala atrás',
+    instruction: 'Baja un poco la punta de la pala',
     reason: 'Preparas con la pala totalmente vertical.',
   },
 };
@@ -26,11 +26,11 @@ const racketAtContact = {
   praise: 'La cabeza de la pala queda por encima de la muñeca',
   too_low: {
     instruction: 'Mantén la pala arriba',
-    reason: 'En el impacto, la cabeza debe quedar sobre la muñeca.',
+    reason: 'En el impacto, la punta debe quedar sobre la muñeca.',
   },
   too_high: {
-    instruction: 'Inclina la pala hacia un lado',
-    reason: 'Va tan vertical que solo empujas la bola.',
+    instruction: 'Apunta la pala más hacia el lado',
+    reason: 'Llega demasiado vertical al impacto.',
   },
 };
 
