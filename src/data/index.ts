@@ -1,6 +1,7 @@
 export * from './hooks/analysisMedia';
 export * from './hooks/useAppStateListener';
 export * from './hooks/useAppStoreLoader';
+export * from './hooks/useEntitlementRefresh';
 export type {Resource} from './hooks/useResource';
 export {selectUnreadableAnalysisCount} from './redux/history';
 export * from './redux/hooks';
@@ -8,14 +9,10 @@ export {selectPendingAnalysis} from './redux/pendingAnalysis';
 export * from './redux/progressSelectors';
 export {selectFreeOwnUsed} from './redux/quota';
 export {selectAnalysisProgress, selectHasSaveError} from './redux/runtime';
-export {
-  retrySave,
-  selectSettings,
-  type Settings,
-  updateSettings,
-} from './redux/settings';
+export {retrySave, selectSettings, updateSettings} from './redux/settings';
+export * from './redux/subscription';
 export * from './redux/thunks/deleteData';
 export {preloadModels, retryAnalysis} from './redux/thunks/runAnalysis';
 export * from './redux/thunks/startAnalysis';
-export type {AppDispatch, AppStore, AppThunk, RootState} from './redux/types';
+export type {AppStore, RootState} from './redux/types';
 export {MAX_CLIP_MEGABYTES} from './repositories/storageSpace';

@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {SkewedChip} from 'components/SkewedChip';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {useAppSelector} from 'data';
 import {
   selectIsLegacyBuyer,
   selectIsPro,
   selectRemainingFreeAnalyses,
-} from 'data/redux/subscription';
+  useAppSelector,
+} from 'data';
 
 import {styles} from './styles';
 

@@ -30,13 +30,6 @@ export const selectInsights: (state: RootState) => Insights = createSelector(
   (...strokes) => computeInsights(strokes),
 );
 
-export function selectStrokeHistory(
-  state: RootState,
-  strokeId: StrokeId,
-): HistoryEntry[] {
-  return selectStrokeProgress(state, strokeId).history;
-}
-
 export function selectHistoryEntry(
   state: RootState,
   analysisId: string,
@@ -44,7 +37,7 @@ export function selectHistoryEntry(
   const analysis = selectAnalysis(state, analysisId);
   return (
     analysis &&
-    selectStrokeHistory(state, analysis.strokeId).find(
+    selectStrokeProgress(state, analysis.strokeId).history.find(
       entry => entry.analysis === analysis,
     )
   );

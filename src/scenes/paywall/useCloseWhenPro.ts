@@ -3,8 +3,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useSnackbar} from 'components/Snackbar';
-import {useAppSelector} from 'data';
-import {selectIsPro} from 'data/redux/subscription';
+import {selectIsPro, useAppSelector} from 'data';
 import {useSceneNavigation} from 'scenes/routes';
 import {selectConfirmationKey} from 'scenes/shared/billingNotices';
 import {useServices} from 'services/ServicesContext';

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 
-import {useAppDispatch, useAppSelector} from 'data';
 import {
   purchasePlan,
   restoreEntitlement,
   selectRemainingFreeAnalyses,
-} from 'data/redux/subscription';
+  useAppDispatch,
+  useAppSelector,
+} from 'data';
 import {
   PURCHASE_NOTICES,
   RESTORE_NOTICES,

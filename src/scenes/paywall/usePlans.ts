@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {useAppDispatch} from 'data';
-import {refreshEntitlement} from 'data/redux/subscription';
+import {refreshEntitlement, useAppDispatch} from 'data';
 import {callWithTimeout} from 'features/subscription';
 import type {Plans} from 'services/billing';
 import {useServices} from 'services/ServicesContext';

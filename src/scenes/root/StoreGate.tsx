@@ -1,8 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {Provider} from 'react-redux';
 
-import {selectSettings, useAppSelector, useAppStoreLoader} from 'data';
-import {useEntitlementRefresh} from 'data/redux/subscription';
+import {
+  selectSettings,
+  useAppSelector,
+  useAppStoreLoader,
+  useEntitlementRefresh,
+} from 'data';
 import {SceneNavigator} from 'scenes';
 import {useServices} from 'services/ServicesContext';
 

@@ -1,8 +1,4 @@
-import type {RootState} from 'data';
-import {
-  selectIsLegacyBuyer,
-  type BillingOutcome,
-} from 'data/redux/subscription';
+import {selectIsLegacyBuyer, type BillingOutcome, type RootState} from 'data';
 import type {paywall} from 'i18n/en/paywall';
 
 export type BillingNotice = keyof typeof paywall.notice;

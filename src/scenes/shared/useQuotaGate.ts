@@ -2,11 +2,12 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 
-import {useAppDispatch, type RootState} from 'data';
 import {
   refreshEntitlement,
   selectCanAnalyzeOwnClip,
-} from 'data/redux/subscription';
+  useAppDispatch,
+  type RootState,
+} from 'data';
 import {QUOTA_CHECK_TIMEOUT_MS} from 'features/subscription';
 import {useSceneNavigation} from 'scenes/routes';
 

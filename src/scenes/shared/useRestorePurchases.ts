@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
 import {useSnackbar} from 'components/Snackbar';
-import {useAppDispatch, type RootState} from 'data';
-import {restoreEntitlement} from 'data/redux/subscription';
+import {restoreEntitlement, useAppDispatch, type RootState} from 'data';
 
 import {RESTORE_NOTICES, selectConfirmationKey} from './billingNotices';
 

@@ -1,7 +1,11 @@
 import {useState} from 'react';
 
-import {selectInsights, startReferenceAnalysis, useAppSelector} from 'data';
-import {selectIsPro} from 'data/redux/subscription';
+import {
+  selectInsights,
+  selectIsPro,
+  startReferenceAnalysis,
+  useAppSelector,
+} from 'data';
 import type {StrokeId} from 'features/strokes';
 import {useSceneNavigation} from 'scenes/routes';
 import {useAnalysisStart} from 'scenes/shared/useAnalysisStart';

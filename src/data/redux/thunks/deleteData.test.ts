@@ -1,13 +1,14 @@
 import {
-  type AppStore,
   deleteAllData,
   deleteAnalysis,
   discardAnalysis,
+  purchasePlan,
   selectAnalysis,
   selectFreeOwnUsed,
   selectStrokeProgress,
   startReferenceAnalysis,
   updateSettings,
+  type AppStore,
 } from 'data';
 import {listRecordIds} from 'data/repositories/analysisRecords';
 import {readStoredData} from 'data/repositories/storedData';
@@ -27,7 +28,6 @@ import {
   loadAppStore,
   waitUntilIdle,
 } from '../../../../dev/testing/loadAppStore';
-import {purchasePlan} from '../subscription';
 
 jest.mock('features/analysis/analyzeClip');
 const analyzeClipMock = jest.mocked(analyzeClip);

@@ -1,5 +1,5 @@
 import {
-  type AppStore,
+  purchasePlan,
   retryAnalysis,
   selectAnalysis,
   selectAnalysisProgress,
@@ -8,6 +8,7 @@ import {
   selectPendingAnalysis,
   selectSettings,
   startReferenceAnalysis,
+  type AppStore,
 } from 'data';
 import {analyzeClip} from 'features/analysis/analyzeClip';
 
@@ -25,7 +26,6 @@ import {
   loadAppStore,
   waitUntilIdle,
 } from '../../../../dev/testing/loadAppStore';
-import {purchasePlan} from '../subscription';
 
 jest.mock('features/analysis/analyzeClip');
 const analyzeClipMock = jest.mocked(analyzeClip);

@@ -1,5 +1,4 @@
-import {retryAnalysis, useAppDispatch, useAppSelector} from 'data';
-import {selectIsPro} from 'data/redux/subscription';
+import {retryAnalysis, selectIsPro, useAppDispatch, useAppSelector} from 'data';
 import type {AnalysisFailure, PendingAnalysis} from 'features/history';
 import {
   STROKE_IDS,

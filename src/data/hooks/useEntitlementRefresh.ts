@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 
-import {useAppStateListener} from 'data/hooks/useAppStateListener';
 import {useAppDispatch} from 'data/redux/hooks';
+import {refreshEntitlement} from 'data/redux/subscription';
 import {useServices} from 'services/ServicesContext';
 
-import {refreshEntitlement} from './thunks';
+import {useAppStateListener} from './useAppStateListener';
 
 /** Refreshes on mount, when a purchase changes and on return to the foreground. */
 export function useEntitlementRefresh(): void {

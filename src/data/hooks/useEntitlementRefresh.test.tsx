@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {emitAppState} from '../../../../dev/testing/interactions';
-import {renderApp} from '../../../../dev/testing/renderApp';
+import {emitAppState} from '../../../dev/testing/interactions';
+import {renderApp} from '../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
 
