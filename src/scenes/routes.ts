@@ -6,8 +6,6 @@ import type {
 
 import type {StrokeId} from 'features/strokes';
 
-import type {PaywallParams} from './paywall/params';
-
 export type RootStackParamList = {
   Onboarding: undefined;
   Home: undefined;
@@ -18,7 +16,7 @@ export type RootStackParamList = {
   Result: {analysisId: string};
   FrameReview: {analysisId: string; isSplit: boolean};
   StrokeHistory: {strokeId: StrokeId};
-  Paywall: PaywallParams;
+  Paywall: undefined;
   Legal: {page: 'terms' | 'privacy'};
   Settings: undefined;
   About: undefined;

@@ -7,13 +7,13 @@ import {IconButton} from 'components/IconButton';
 import {IconNote} from 'components/IconNote';
 import {Panel} from 'components/Panel';
 import {PrimaryButton} from 'components/PrimaryButton';
-import {QuotaBadge} from 'components/QuotaBadge';
 import {Screen} from 'components/Screen';
 import {STROKE_IDS} from 'features/strokes';
 import type {SceneProps} from 'scenes/routes';
 
 import {FirstStrokeCard} from './first-stroke-card';
 import {InsightCarousel} from './insight-carousel';
+import {QuotaBadge} from './quota-badge';
 import {StrokeCard} from './stroke-card';
 import {styles} from './styles';
 import {useHomeViewModel} from './useHomeViewModel';

@@ -12,10 +12,10 @@ import {SettingsRow} from 'components/SettingsRow';
 import {Text} from 'components/Text';
 import type {SceneProps} from 'scenes/routes';
 import {useHandedness} from 'scenes/shared/useHandedness';
-import {useRestorePurchases} from 'scenes/shared/useRestorePurchases';
 
 import {LanguagePanel} from './LanguagePanel';
 import {styles} from './styles';
+import {useRestorePurchases} from './useRestorePurchases';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
 export function SettingsScene({
