@@ -9,7 +9,7 @@ import {SegmentedControl} from 'components/SegmentedControl';
 import type {StrokeRating} from 'features/analysis';
 import {PHASES} from 'features/strokes';
 import {useSceneNavigation} from 'scenes/routes';
-import type {Clip} from 'scenes/shared/useClip';
+import type {ClipSource} from 'scenes/shared/useClipSource';
 
 import {FrameNote} from './frame-note';
 import {FrameScrubber} from './frame-scrubber';
@@ -20,7 +20,7 @@ import {useFrameReviewViewModel} from './useFrameReviewViewModel';
 
 interface Props {
   rating: StrokeRating;
-  clip: Clip;
+  clip: ClipSource;
   isOwnClip: boolean;
   isSplit: boolean;
 }

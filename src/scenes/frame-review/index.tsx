@@ -9,7 +9,7 @@ import {StatusMessage} from 'components/StatusMessage';
 import {selectAnalysis, useAnalysisRating, useAppSelector} from 'data';
 import type {Analysis} from 'features/history';
 import type {SceneProps} from 'scenes/routes';
-import {useClip} from 'scenes/shared/useClip';
+import {useClipSource} from 'scenes/shared/useClipSource';
 
 import {ReviewScreen} from './ReviewScreen';
 import {styles} from './styles';
@@ -30,7 +30,7 @@ interface Props {
 function RatingLoader({analysis, isSplit}: Props): ReactElement {
   const {t} = useTranslation();
   const rating = useAnalysisRating(analysis);
-  const clip = useClip(analysis);
+  const clip = useClipSource(analysis);
 
   if (rating.value && !clip.isLoading) {
     return (

@@ -3,16 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {REFERENCES} from 'assets/references';
 import {FramingCorners} from 'components/FramingCorners';
 import {Icon} from 'components/Icon';
 import {Overline} from 'components/Overline';
 import {Panel} from 'components/Panel';
-import {SwingLoop} from 'components/SwingLoop';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import type {StrokeId} from 'features/strokes';
-import {useServices} from 'services/ServicesContext';
+import {ReferenceLoop} from 'scenes/shared/ReferenceLoop';
 import {layout} from 'theme';
 
 import {styles} from './styles';
@@ -30,14 +28,13 @@ const BALL_FEEDS: Record<StrokeId, 'waist' | 'chest' | 'lob'> = {
 
 interface Props {
   strokeId: StrokeId;
-  isMirrored: boolean;
 }
 
-export function ReferencePanel({strokeId, isMirrored}: Props): ReactElement {
+export function ReferencePanel({strokeId}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <Panel isPadded={false} style={styles.referencePanel}>
-      <ReferencePlayer strokeId={strokeId} isMirrored={isMirrored} />
+      <ReferencePlayer strokeId={strokeId} />
       <View style={styles.referenceText}>
         <Overline label={t('common.reference')} />
         <Text variant="messageTitle">{t('guide.reference.title')}</Text>
@@ -53,23 +50,13 @@ export function ReferencePanel({strokeId, isMirrored}: Props): ReactElement {
   );
 }
 
-function ReferencePlayer({strokeId, isMirrored}: Props): ReactElement {
+function ReferencePlayer({strokeId}: Props): ReactElement {
   const {t} = useTranslation();
-  const {assetResolver} = useServices();
   const isMotionReduced = useReducedMotion();
   const [isPlaying, setIsPlaying] = useState(!isMotionReduced);
-  const reference = REFERENCES[strokeId];
   return (
     <View style={styles.referencePlayer}>
-      <SwingLoop
-        rating={reference.loadRating()}
-        videoUri={assetResolver.getVideoUri(reference.video)}
-        posterSource={reference.still}
-        isPlaying={isPlaying}
-        isMirrored={isMirrored}
-        hasOverlay={false}
-        style={layout.overlay}
-      />
+      <ReferenceLoop strokeId={strokeId} isPlaying={isPlaying} />
       <FramingCorners inset={12} cornerSize={22} />
       <Touchable
         aria-label={t(

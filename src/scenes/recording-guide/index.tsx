@@ -42,10 +42,7 @@ export function RecordingGuideScene({
           />
         </View>
       }>
-      <ReferencePanel
-        strokeId={strokeId}
-        isMirrored={viewModel.handedness === 'left'}
-      />
+      <ReferencePanel strokeId={strokeId} />
       <PlacementDiagram strokeId={strokeId} handedness={viewModel.handedness} />
       <LightingTip />
     </Screen>

@@ -7,7 +7,7 @@ import {ClipVideo} from 'components/ClipVideo';
 import {Icon} from 'components/Icon';
 import {VideoLabel} from 'components/VideoLabel';
 import type {PendingAnalysis} from 'features/history';
-import {useClip} from 'scenes/shared/useClip';
+import {useClipSource} from 'scenes/shared/useClipSource';
 import {layout} from 'theme';
 
 import {styles} from './styles';
@@ -21,7 +21,7 @@ export function ClipPreview({analysis}: Props): ReactElement {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
   const {videoUri, isLoading, isMirrored, handlePlayerError} =
-    useClip(analysis);
+    useClipSource(analysis);
   return (
     <View style={styles.preview}>
       <View

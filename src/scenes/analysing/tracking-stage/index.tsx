@@ -6,7 +6,7 @@ import {Panel} from 'components/Panel';
 import {SwingVideo} from 'components/SwingVideo';
 import {VideoLabel} from 'components/VideoLabel';
 import type {PendingAnalysis} from 'features/history';
-import {useClip} from 'scenes/shared/useClip';
+import {useClipSource} from 'scenes/shared/useClipSource';
 import {layout} from 'theme';
 
 import {ScanLine} from './ScanLine';
@@ -40,7 +40,7 @@ export function TrackingStage({analysis}: Props): ReactElement {
 }
 
 function TrackedVideo({analysis}: Props): ReactElement {
-  const clip = useClip(analysis);
+  const clip = useClipSource(analysis);
   const {track, framing} = useTrackedFrame(analysis.handedness);
   return (
     <SwingVideo

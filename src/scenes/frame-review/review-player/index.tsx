@@ -12,7 +12,7 @@ import {
   createSplitFraming,
   type Framing,
 } from 'features/framing';
-import type {Clip} from 'scenes/shared/useClip';
+import type {ClipSource} from 'scenes/shared/useClipSource';
 import {layout} from 'theme';
 
 import type {Transport} from '../useTransport';
@@ -22,7 +22,7 @@ import {styles} from './styles';
 
 interface Props {
   rating: StrokeRating;
-  clip: Clip;
+  clip: ClipSource;
   transport: Transport;
   measurement: Measurement | undefined;
   isOwnClip: boolean;

@@ -9,7 +9,7 @@ import {usePosterUri, type Resource} from 'data';
 import type {Measurement, StrokeRating} from 'features/analysis';
 import {computeCropBounds, createFixedFraming} from 'features/framing';
 import type {Analysis} from 'features/history';
-import {useClip, type Clip} from 'scenes/shared/useClip';
+import {useClipSource, type ClipSource} from 'scenes/shared/useClipSource';
 import {layout} from 'theme';
 
 import {styles} from './styles';
@@ -27,7 +27,7 @@ export function FaultFrame({
   measurement,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const clip = useClip(analysis);
+  const clip = useClipSource(analysis);
   const posterUri = usePosterUri(analysis).value;
 
   if (clip.isLoading || rating.status === 'loading') {
@@ -64,7 +64,7 @@ export function FaultFrame({
 }
 
 interface MarkedFrameProps {
-  clip: Clip;
+  clip: ClipSource;
   rating: StrokeRating;
   measurement: Measurement;
 }

@@ -9,7 +9,7 @@ import {Text} from 'components/Text';
 import {usePosterUri} from 'data';
 import type {Analysis} from 'features/history';
 import type {HistoryEntry} from 'features/progress';
-import {useIsMirrored} from 'scenes/shared/useClip';
+import {useIsMirrored} from 'scenes/shared/useHandedness';
 import {layout} from 'theme';
 
 import {styles} from './styles';

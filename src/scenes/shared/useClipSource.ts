@@ -4,9 +4,9 @@ import type {VideoUri} from 'components/ClipVideo';
 import {useClipUri} from 'data';
 import type {AnalysisInput} from 'features/history';
 
-import {useHandedness} from './useHandedness';
+import {useIsMirrored} from './useHandedness';
 
-export interface Clip {
+export interface ClipSource {
   /** Null while loading, and when the file is missing or cannot be played. */
   videoUri: VideoUri | null;
   isLoading: boolean;
@@ -14,7 +14,7 @@ export interface Clip {
   handlePlayerError(): void;
 }
 
-export function useClip(analysis: AnalysisInput): Clip {
+export function useClipSource(analysis: AnalysisInput): ClipSource {
   const {status, value} = useClipUri(analysis);
   const [hasPlayerError, setHasPlayerError] = useState(false);
   return {
@@ -23,10 +23,4 @@ export function useClip(analysis: AnalysisInput): Clip {
     isMirrored: useIsMirrored(analysis.source),
     handlePlayerError: () => setHasPlayerError(true),
   };
-}
-
-/** References show a right-handed player, so left-handed players see them mirrored. */
-export function useIsMirrored(source: AnalysisInput['source']): boolean {
-  const {handedness} = useHandedness();
-  return source === 'template' && handedness === 'left';
 }
