@@ -5,11 +5,11 @@ import {SwingPoster, type SwingPosterProps} from 'components/SwingPoster';
 import {SwingVideo} from 'components/SwingVideo';
 import type {StrokeRating} from 'features/analysis';
 import {computeCropBounds, createFixedFraming} from 'features/framing';
-import {LOOP_MARGIN_MS} from 'features/history';
-import {sliceFrames} from 'features/playback';
+import {computeLoopRange, sliceFrames} from 'features/playback';
 import {layout} from 'theme';
 
 interface Props extends SwingPosterProps {
+  rating: StrokeRating;
   videoUri: VideoUri | null;
   isPlaying: boolean;
 }
@@ -20,9 +20,8 @@ export function SwingLoop({
   isPlaying,
   ...posterProps
 }: Props): ReactElement {
-  const {rating} = posterProps;
-  return isPlaying && rating && videoUri !== null ? (
-    <LoopingVideo {...posterProps} rating={rating} videoUri={videoUri} />
+  return isPlaying && videoUri !== null ? (
+    <LoopingVideo {...posterProps} videoUri={videoUri} />
   ) : (
     <SwingPoster {...posterProps} />
   );
@@ -41,12 +40,9 @@ function LoopingVideo({
   const {rating, hasOverlay = true, isMirrored} = posterProps;
   const [playback, setPlayback] = useState({frameIndex: 0, rate: 1});
   const {track, framing} = useMemo(() => {
-    const {contactTimeMs, pictureSize} = rating;
-    const frames = sliceFrames(
-      rating.frames,
-      contactTimeMs - LOOP_MARGIN_MS,
-      contactTimeMs + LOOP_MARGIN_MS,
-    );
+    const {pictureSize} = rating;
+    const {loopStartMs, loopEndMs} = computeLoopRange(rating);
+    const frames = sliceFrames(rating.frames, loopStartMs, loopEndMs);
     const bounds = computeCropBounds(frames, pictureSize);
     return {
       track: {...rating, frames},

@@ -1,3 +1,3 @@
-export {createAnalysis, LOOP_MARGIN_MS} from './createAnalysis';
+export {createAnalysis} from './createAnalysis';
 export {sortOldestFirst} from './sortOldestFirst';
 export * from './types';

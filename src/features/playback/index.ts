@@ -1,3 +1,4 @@
 export * from './frameTiming';
+export * from './loopRange';
 export * from './phaseAlignment';
 export * from './seekQueue';
