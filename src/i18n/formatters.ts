@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {getLocaleTag} from './languages';
 
-export interface Formatters {
+interface Formatters {
   /** A string `date` is an ISO timestamp. */
   formatDate(date: string | Date, options: Intl.DateTimeFormatOptions): string;
-  formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
+  formatNumber(value: number): string;
 }
 
 export function createFormatters(language: string): Formatters {
@@ -14,8 +14,7 @@ export function createFormatters(language: string): Formatters {
   return {
     formatDate: (date, options) =>
       new Intl.DateTimeFormat(localeTag, options).format(new Date(date)),
-    formatNumber: (value, options) =>
-      new Intl.NumberFormat(localeTag, options).format(value),
+    formatNumber: value => new Intl.NumberFormat(localeTag).format(value),
   };
 }
 

@@ -8,18 +8,13 @@ import {Touchable} from 'components/Touchable';
 
 import {styles} from './styles';
 
-interface Props {
-  /** Defaults to going back one screen. */
-  onPress?(): void;
-}
-
-export function BackButton({onPress}: Props): ReactElement {
+export function BackButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <Touchable
       aria-label={t('common.back')}
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
       style={styles.button}>
       <SkewedChip>
         <Icon name="arrow-left" />

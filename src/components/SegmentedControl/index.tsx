@@ -8,7 +8,7 @@ interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly (SegmentContent & {value: Value})[];
-  value: Value | null;
+  value: Value;
   tone?: SegmentTone;
   onChange(value: Value): void;
 }

@@ -6,7 +6,7 @@ interface SeekRequest {
   onComplete(): void;
 }
 
-export interface SeekQueue {
+interface SeekQueue {
   /**
    * Calls `onComplete` once the frame at `timeMs` is on screen. A request that
    * has not started yet is dropped when a newer one arrives.

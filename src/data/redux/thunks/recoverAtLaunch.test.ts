@@ -176,14 +176,25 @@ describe('a kill during the pipeline', () => {
     await expectConsistentStorage();
   });
 
-  it('neither resumes nor retries once the quota is exhausted', async () => {
+  it('does not resume once the quota is exhausted', async () => {
     const {pendingAnalysis} = store.getState();
     await storeState(services, {pendingAnalysis, quota: {freeOwnUsed: 2}});
 
     await launchApp(copyStorage(services));
 
     expect(store.getState().pendingAnalysis?.failure).toBe('quota_exhausted');
-    expect(store.dispatch(retryAnalysis())).toBe('quota_exhausted');
+  });
+
+  it('does not retry once the quota is exhausted', async () => {
+    const {pendingAnalysis} = store.getState();
+    await storeState(services, {pendingAnalysis, quota: {freeOwnUsed: 2}});
+    await launchApp(copyStorage(services));
+    analyzeClipMock.mockClear();
+
+    store.dispatch(retryAnalysis());
+    await flushPromises();
+
+    expect(analyzeClipMock).not.toHaveBeenCalled();
   });
 });
 

@@ -13,9 +13,9 @@ import {beginAnalysis, countAttempt, failAnalysis} from '../pendingAnalysis';
 import {updateRuntime} from '../runtime';
 import {updateSettings} from '../settings';
 import {selectCanAnalyzeOwnClip} from '../subscription';
-import type {AppThunk, RootState} from '../types';
+import type {AppThunk} from '../types';
 
-/** Also ends a launch loop on a clip that crashes the app. */
+/** Also ends a crash loop, in which every launch resumes a clip that kills the app. */
 const MAX_ATTEMPT_COUNT = 2;
 
 /** Runs the pending analysis if it is processing. A redundant call does nothing. */
@@ -26,7 +26,7 @@ export function runPendingAnalysis(): AppThunk<Promise<void>> {
       if (!pending || pending.failure || !runtime.isAppActive) {
         return;
       }
-      if (isQuotaExhausted(getState(), pending)) {
+      if (pending.source === 'own' && !selectCanAnalyzeOwnClip(getState())) {
         dispatch(failAnalysis('quota_exhausted'));
       } else if (pending.attemptCount >= MAX_ATTEMPT_COUNT) {
         dispatch(failAnalysis('interrupted'));
@@ -43,14 +43,11 @@ export function runPendingAnalysis(): AppThunk<Promise<void>> {
 /** Runs the failed analysis again. `changes.handedness` also replaces the setting. */
 export function retryAnalysis(
   changes: Partial<Pick<AnalysisInput, 'handedness' | 'strokeId'>> = {},
-): AppThunk<'started' | 'quota_exhausted'> {
+): AppThunk {
   return (dispatch, getState) => {
     const pending = getState().pendingAnalysis;
     if (!pending?.failure) {
-      return 'started';
-    }
-    if (isQuotaExhausted(getState(), pending)) {
-      return 'quota_exhausted';
+      return;
     }
     const {handedness = pending.handedness, strokeId = pending.strokeId} =
       changes;
@@ -59,7 +56,6 @@ export function retryAnalysis(
     }
     dispatch(beginAnalysis({...pending, handedness, strokeId}));
     dispatch(runPendingAnalysis());
-    return 'started';
   };
 }
 
@@ -68,10 +64,6 @@ export function preloadModels(): AppThunk {
     // The analysis repeats a failed load and reports the error then.
     loadAnalysisModels(modelRuntime).catch(() => {});
   };
-}
-
-function isQuotaExhausted(state: RootState, {source}: AnalysisInput): boolean {
-  return source === 'own' && !selectCanAnalyzeOwnClip(state);
 }
 
 /** Finishes or fails the analysis; an interrupted attempt leaves it processing. */
