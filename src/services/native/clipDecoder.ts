@@ -22,36 +22,34 @@ const ROTATIONS: RotationDegrees[] = [0, 90, 180, 270];
  */
 const SEEK_MARGIN_US = 250_000;
 
-function convertTrackInfo(track: VideoTrackInfo): ClipInfo {
+function convertTrackInfo(
+  track: VideoTrackInfo,
+  firstFrameTimeUs: number,
+): ClipInfo {
   const quarterTurnCount = Math.round((track.rotationDegrees + 360) / 90);
   return {
-    durationMs: track.durationUs / US_PER_MS,
+    durationMs: (firstFrameTimeUs + track.durationUs) / US_PER_MS,
     rotationDegrees: ROTATIONS[quarterTurnCount % ROTATIONS.length],
   };
 }
 
-function convertFrame(frame: DecodedFrame, originUs: number): YuvFrame {
+function convertFrame(frame: DecodedFrame): YuvFrame {
   const {timeUs, pixels, ...format} = frame;
   return {
     ...format,
-    timeMs: (timeUs - originUs) / US_PER_MS,
+    timeMs: timeUs / US_PER_MS,
     pixels: new Uint8Array(pixels),
   };
 }
 
-/** `originUs` is the track time of the first presented frame. */
-function createClip(
-  decoder: VideoDecoder,
-  info: ClipInfo,
-  originUs: number,
-): Clip {
-  let nextTimeUs = originUs;
+function createClip(decoder: VideoDecoder, info: ClipInfo): Clip {
+  let nextTimeUs = 0;
   let intervalUs = 0;
   return {
     info,
 
     startPass(startMs, intervalMs) {
-      nextTimeUs = originUs + Math.round(Math.max(0, startMs) * US_PER_MS);
+      nextTimeUs = Math.round(Math.max(0, startMs) * US_PER_MS);
       intervalUs = Math.round(intervalMs * US_PER_MS);
       return decoder.startDecoding(Math.max(0, nextTimeUs - SEEK_MARGIN_US));
     },
@@ -63,7 +61,7 @@ function createClip(
       }
       // At least 1, so that no two frames have the same time.
       nextTimeUs = frame.timeUs + Math.max(1, intervalUs);
-      return convertFrame(frame, originUs);
+      return convertFrame(frame);
     },
 
     close: () => decoder.closeFile(),
@@ -81,7 +79,7 @@ export const clipDecoder: ClipDecoder = {
       if (!firstFrame) {
         throw new Error(`The video track of ${absolutePath} has no frame`);
       }
-      return createClip(decoder, convertTrackInfo(track), firstFrame.timeUs);
+      return createClip(decoder, convertTrackInfo(track, firstFrame.timeUs));
     } catch (error) {
       await decoder.closeFile();
       throw error;
