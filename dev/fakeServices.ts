@@ -1,5 +1,6 @@
 import type {Services} from 'services';
 import type {HapticEffect, Haptics} from 'services/haptics';
+import type {WakeLockService} from 'services/wakeLock';
 
 import {createFakeBilling, type FakeBilling} from './fakeBilling';
 import {createFakeCamera, type FakeCamera} from './fakeCamera';
@@ -15,6 +16,10 @@ import {
 } from './fakeKeyValueStorage';
 import {createFakeNetwork, type FakeNetwork} from './fakeNetwork';
 
+interface FakeWakeLock extends WakeLockService {
+  lockCount: number;
+}
+
 export interface FakeServices extends Services {
   billing: FakeBilling;
   camera: FakeCamera;
@@ -23,6 +28,20 @@ export interface FakeServices extends Services {
   haptics: Haptics & {playedEffects: HapticEffect[]};
   keyValueStorage: FakeKeyValueStorage;
   network: FakeNetwork;
+  wakeLock: FakeWakeLock;
+}
+
+function createFakeWakeLock(): FakeWakeLock {
+  const wakeLock: FakeWakeLock = {
+    lockCount: 0,
+    acquireLock() {
+      wakeLock.lockCount += 1;
+      return () => {
+        wakeLock.lockCount -= 1;
+      };
+    },
+  };
+  return wakeLock;
 }
 
 async function rejectPipelineCall(): Promise<never> {
@@ -48,5 +67,6 @@ export function createFakeServices(): FakeServices {
     keyValueStorage: createFakeKeyValueStorage(),
     modelRuntime: {loadModel: async () => ({run: rejectPipelineCall})},
     network: createFakeNetwork(),
+    wakeLock: createFakeWakeLock(),
   };
 }

@@ -9,6 +9,7 @@ import type {ImageEncoder} from './imageEncoder';
 import type {KeyValueStorage} from './keyValueStorage';
 import type {ModelRuntime} from './modelRuntime';
 import type {Network} from './network';
+import type {WakeLockService} from './wakeLock';
 
 /** Everything that the app needs from its platform. The entry point hands it in. */
 export interface Services {
@@ -23,4 +24,5 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   modelRuntime: ModelRuntime;
   network: Network;
+  wakeLock: WakeLockService;
 }

@@ -11,6 +11,7 @@ import {imageEncoder} from './imageEncoder';
 import {createKeyValueStorage} from './keyValueStorage';
 import {modelRuntime} from './modelRuntime';
 import {createNetwork} from './network';
+import {createNativeWakeLock} from './wakeLock';
 
 export function createNativeServices(): Services {
   return {
@@ -25,5 +26,6 @@ export function createNativeServices(): Services {
     keyValueStorage: createKeyValueStorage(),
     modelRuntime,
     network: createNetwork(),
+    wakeLock: createNativeWakeLock(),
   };
 }

@@ -1,0 +1,4 @@
+export interface WakeLockService {
+  /** The screen stays on while any lock is held. Returns the release function. */
+  acquireLock(): () => void;
+}
