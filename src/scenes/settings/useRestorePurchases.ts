@@ -4,8 +4,10 @@ import {useStore} from 'react-redux';
 
 import {useSnackbar} from 'components/Snackbar';
 import {restoreEntitlement, useAppDispatch, type RootState} from 'data';
-
-import {RESTORE_NOTICES, selectConfirmationKey} from './billingNotices';
+import {
+  RESTORE_NOTICES,
+  selectConfirmationKey,
+} from 'scenes/shared/billingNotices';
 
 interface PurchaseRestorer {
   /** Reports the outcome in a snackbar. */
