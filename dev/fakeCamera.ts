@@ -15,12 +15,14 @@ interface FakeCameraOptions {
   /** The player's answer to the permission prompt. */
   requestedPermission: CameraPermission;
   isAvailable: boolean;
+  hasTorch: boolean;
 }
 
 export interface FakeCamera extends CameraService {
   setOptions(options: Partial<FakeCameraOptions>): void;
   /** Ends the running recording, as the platform does. */
   endRecording(status: RecordingOutcome['status']): void;
+  getTorchBlinkCount(): number;
 }
 
 export function createFakeCamera(fileStore: FakeFileStore): FakeCamera {
@@ -28,7 +30,9 @@ export function createFakeCamera(fileStore: FakeFileStore): FakeCamera {
     permission: 'granted',
     requestedPermission: 'granted',
     isAvailable: true,
+    hasTorch: true,
   };
+  let torchBlinkCount = 0;
   let resolveRecording: ((outcome: RecordingOutcome) => void) | null = null;
   let durationTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -50,13 +54,18 @@ export function createFakeCamera(fileStore: FakeFileStore): FakeCamera {
       }),
     stopRecording: () => endRecording('recorded'),
     cancelRecording: () => endRecording('cancelled'),
+    blinkTorch() {
+      torchBlinkCount += 1;
+    },
   };
 
   function CameraView(props: CameraViewProps): null {
     const {ref, isActive, onReady, onUnavailable} = props;
     useImperativeHandle(ref, () => recorder, []);
     const reportStart = useEffectEvent(() =>
-      options.isAvailable ? onReady() : onUnavailable(),
+      options.isAvailable
+        ? onReady({hasTorch: options.hasTorch})
+        : onUnavailable(),
     );
     useEffect(() => {
       if (isActive) {
@@ -69,6 +78,7 @@ export function createFakeCamera(fileStore: FakeFileStore): FakeCamera {
   return {
     CameraView,
     endRecording,
+    getTorchBlinkCount: () => torchBlinkCount,
     getPermission: async () => options.permission,
     async requestPermission() {
       if (options.permission === 'undetermined') {

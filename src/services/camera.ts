@@ -14,13 +14,19 @@ export interface CameraRecorder {
   recordClip(maxDurationMs: number): Promise<RecordingOutcome>;
   stopRecording(): void;
   cancelRecording(): void;
+  /** Lights the torch for a fraction of a second. Requires `hasTorch`. */
+  blinkTorch(): void;
+}
+
+export interface CameraCapabilities {
+  hasTorch: boolean;
 }
 
 export interface CameraViewProps {
   ref: Ref<CameraRecorder>;
   isActive: boolean;
   style: StyleProp<ViewStyle>;
-  onReady(): void;
+  onReady(capabilities: CameraCapabilities): void;
   /** The phone has no back camera, or it cannot be started. */
   onUnavailable(): void;
 }

@@ -3,6 +3,7 @@ export const camera = {
   interrupted: 'Aufnahme unterbrochen. Versuch es noch einmal.',
   status: {
     idle: 'Ein Schlag, {{minSeconds}} bis {{maxSeconds}} Sekunden',
+    torchCountdown: 'Der Blitz blinkt bis zum Aufnahmestart',
     countdown: 'Geh in Position',
     preparing: 'Clip wird vorbereitet …',
   },

@@ -3,6 +3,7 @@ export const camera = {
   interrupted: 'The recording was interrupted. Try again.',
   status: {
     idle: 'One stroke, {{minSeconds}} to {{maxSeconds}} seconds',
+    torchCountdown: 'The flash blinks until recording starts',
     countdown: 'Get into position',
     preparing: 'Preparing your clip…',
   },

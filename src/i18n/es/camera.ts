@@ -3,6 +3,7 @@ export const camera = {
   interrupted: 'Grabación interrumpida. Vuelve a intentarlo.',
   status: {
     idle: 'Un golpe, de {{minSeconds}} a {{maxSeconds}} segundos',
+    torchCountdown: 'El flash parpadea antes de grabar',
     countdown: 'Colócate',
     preparing: 'Preparando tu vídeo…',
   },

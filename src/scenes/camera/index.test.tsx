@@ -79,6 +79,15 @@ it('restarts a camera that was unavailable', async () => {
   expect(screen.getByRole('button', {name: 'Start recording'})).toBeEnabled();
 });
 
+it('counts down on screen only when the camera has no torch', async () => {
+  const {camera} = await openCamera({hasTorch: false});
+
+  await pressButton('Self-timer, Off');
+  expect(screen.queryByText(/flash blinks/)).not.toBeOnTheScreen();
+  await pressButton('Start recording');
+  expect(camera.getTorchBlinkCount()).toBe(0);
+});
+
 it('blocks recording when storage is full', async () => {
   const services = createFakeServices();
   services.fileStore.setFreeBytes(0);

@@ -62,10 +62,10 @@ export function ViewfinderOverlay({
           />
         </View>
       </View>
-      <View style={[layout.fill, layout.center]}>
+      <View aria-live="assertive" style={[layout.fill, layout.center]}>
         <FramingCorners inset={18} />
         {isCountingDown && (
-          <Text role="timer" aria-live="assertive" variant="countdownValue">
+          <Text role="timer" variant="countdownValue">
             {recorderState.remainingSeconds}
           </Text>
         )}

@@ -13,6 +13,7 @@ jest.mock('features/analysis/analyzeClip');
 jest.useFakeTimers();
 
 let camera;
+let wakeLock;
 
 async function advanceSeconds(secondCount) {
   for (let index = 0; index < secondCount; index += 1) {
@@ -25,7 +26,7 @@ beforeEach(async () => {
     .mocked(analyzeClip)
     .mockReset()
     .mockResolvedValue({status: 'failed', failureReason: 'too_dark'});
-  ({camera} = (await renderApp()).services);
+  ({camera, wakeLock} = (await renderApp()).services);
   await openRecordingGuide('Bandeja');
   await pressButton('Record');
 });
@@ -79,6 +80,38 @@ it('starts recording when the self-timer has counted down', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('1');
   await advanceSeconds(1);
   expect(screen.getByText('0:00')).toBeOnTheScreen();
+});
+
+it('blinks the torch once a second during the countdown only', async () => {
+  await pressButton('Self-timer, Off');
+  await pressButton('Start recording');
+
+  await advanceSeconds(2);
+  expect(camera.getTorchBlinkCount()).toBe(3);
+  await advanceSeconds(5);
+  expect(camera.getTorchBlinkCount()).toBe(5);
+});
+
+it('announces the blinking once the self-timer is set', async () => {
+  expect(screen.queryByText(/flash blinks/)).not.toBeOnTheScreen();
+
+  await pressButton('Self-timer, Off');
+
+  expect(
+    screen.getByText('The flash blinks until recording starts'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the screen on from the countdown to the end of the recording', async () => {
+  await pressButton('Self-timer, Off');
+  expect(wakeLock.lockCount).toBe(0);
+
+  await pressButton('Start recording');
+  expect(wakeLock.lockCount).toBe(1);
+  await advanceSeconds(6);
+  expect(wakeLock.lockCount).toBe(1);
+  await act(async () => camera.endRecording('interrupted'));
+  expect(wakeLock.lockCount).toBe(0);
 });
 
 it.each([

@@ -8,6 +8,7 @@ import {
 
 import type {CameraRecorder, RecordingOutcome} from 'services/camera';
 import {useServices} from 'services/ServicesContext';
+import {useWakeLock} from 'services/useWakeLock';
 
 export const MIN_DURATION_SECONDS = 3;
 export const MAX_DURATION_SECONDS = 10;
@@ -29,15 +30,25 @@ export interface Recorder {
 }
 
 export function useRecorder(
+  hasTorch: boolean,
   onOutcome: (outcome: RecordingOutcome) => void,
 ): Recorder {
   const {haptics} = useServices();
   const cameraRef = useRef<CameraRecorder>(null);
   const [state, setState] = useState<RecorderState>({phase: 'idle'});
+  useWakeLock(state.phase !== 'idle');
+
+  function showCountdown(remainingSeconds: number): void {
+    setState({phase: 'countdown', remainingSeconds});
+    // A player who films alone faces the back of the phone.
+    if (hasTorch) {
+      cameraRef.current?.blinkTorch();
+    }
+  }
 
   async function startRecording(delaySeconds: number): Promise<void> {
     if (delaySeconds > 0) {
-      return setState({phase: 'countdown', remainingSeconds: delaySeconds});
+      return showCountdown(delaySeconds);
     }
     haptics.playEffect('impact');
     setState({phase: 'recording', elapsedSeconds: 0});

@@ -1,32 +1,33 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 
-import {
-  acceptRecordedClip,
-  checkOwnClipAllowed,
-  useAppDispatch,
-  useAppStateListener,
-} from 'data';
+import {checkOwnClipAllowed, useAppDispatch, useAppStateListener} from 'data';
 import type {StrokeId} from 'features/strokes';
 import {useSceneNavigation} from 'scenes/routes';
-import {useAnalysisStart} from 'scenes/shared/useAnalysisStart';
 import {useClipImport} from 'scenes/shared/useClipImport';
-import type {RecordingOutcome} from 'services/camera';
+import type {CameraCapabilities, RecordingOutcome} from 'services/camera';
 
 import type {CameraBlocker} from '../useCameraAccess';
+import {
+  useRecordingSaver,
+  type RecordingSaver,
+} from './unsaved-recording/useRecordingSaver';
 import {useRecorder, type Recorder} from './useRecorder';
 
 const SELF_TIMER_OPTIONS_SECONDS = [0, 5, 10];
 
 export interface ViewfinderViewModel {
   recorder: Recorder;
+  saver: RecordingSaver;
   selfTimerSeconds: number;
+  /** The self-timer is set, and the torch will blink during it. */
+  hasTorchCountdown: boolean;
   isCameraActive: boolean;
   /** A recorded or picked clip is being moved into private storage. */
   isPreparingClip: boolean;
   canRecord: boolean;
   wasInterrupted: boolean;
-  handleCameraReady(): void;
+  handleCameraReady(capabilities: CameraCapabilities): void;
   cycleSelfTimer(): void;
   requestRecording(): void;
   restartRecording(): void;
@@ -40,12 +41,14 @@ export function useViewfinderViewModel(
   const dispatch = useAppDispatch();
   const navigation = useSceneNavigation();
   const isFocused = useIsFocused();
-  const {startAnalysis, isStarting} = useAnalysisStart();
+  const saver = useRecordingSaver(strokeId);
   const {startImport, isImporting} = useClipImport(strokeId);
   const {selfTimerSeconds, cycleSelfTimer} = useSelfTimer();
-  const recorder = useRecorder(handleOutcome);
+  const [capabilities, setCapabilities] = useState<CameraCapabilities>();
+  const isCameraReady = capabilities !== undefined;
+  const hasTorch = capabilities?.hasTorch ?? false;
+  const recorder = useRecorder(hasTorch, handleOutcome);
   const shouldRestartRef = useRef(false);
-  const [isCameraReady, setIsCameraReady] = useState(false);
   const [isInBackground, setIsInBackground] = useState(false);
   const [isChecking, setIsChecking] = useState(false);
   const [wasInterrupted, setWasInterrupted] = useState(false);
@@ -84,7 +87,7 @@ export function useViewfinderViewModel(
     if (shouldRestartRef.current) {
       requestRecording();
     } else if (outcome.status === 'recorded') {
-      startAnalysis(acceptRecordedClip(strokeId, outcome.clip));
+      saver.saveRecording(outcome.clip);
     } else if (outcome.status === 'storage_full') {
       onBlocked('storage_full');
     } else {
@@ -92,15 +95,18 @@ export function useViewfinderViewModel(
     }
   }
 
-  const isPreparingClip = isStarting || isImporting;
+  const isPreparingClip = saver.isSaving || isImporting;
   return {
     recorder,
+    saver,
     selfTimerSeconds,
-    isCameraActive: isFocused && !isInBackground && !isImporting,
+    hasTorchCountdown: hasTorch && selfTimerSeconds > 0,
+    isCameraActive:
+      isFocused && !isInBackground && !isImporting && !saver.unsavedRecording,
     isPreparingClip,
     canRecord: isCameraReady && !isChecking && !isPreparingClip,
     wasInterrupted,
-    handleCameraReady: () => setIsCameraReady(true),
+    handleCameraReady: setCapabilities,
     cycleSelfTimer,
     requestRecording,
     restartRecording,

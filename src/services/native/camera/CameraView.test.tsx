@@ -14,7 +14,12 @@ jest.mock('react-native-vision-camera', () => ({
 }));
 
 async function renderCameraView() {
-  const props = {ref: createRef(), isActive: true, onUnavailable: jest.fn()};
+  const props = {
+    ref: createRef(),
+    isActive: true,
+    onReady: jest.fn(),
+    onUnavailable: jest.fn(),
+  };
   await renderAsync(<CameraView {...props} />);
   return props;
 }
@@ -28,6 +33,15 @@ it('requests 60 fps from the back camera', async () => {
     device: {position: 'back'},
     constraints: [{fps: 60}],
   });
+});
+
+it.each([true, false])('reports hasTorch %s when started', async hasTorch => {
+  jest.mocked(getDefaultCameraDevice).mockResolvedValueOnce({hasTorch});
+  const {onReady} = await renderCameraView();
+
+  jest.mocked(Camera).mock.lastCall[0].onStarted();
+
+  expect(onReady).toHaveBeenCalledWith({hasTorch});
 });
 
 it('reports a phone without a back camera as unavailable', async () => {

@@ -11,10 +11,12 @@ import {
   getDefaultCameraDevice,
   useVideoOutput,
   type CameraDevice,
+  type CameraRef,
 } from 'react-native-vision-camera';
 
 import type {CameraViewProps} from 'services/camera';
 
+import {blinkTorch} from './blinkTorch';
 import {Recording} from './Recording';
 
 /** A target: the session selects the nearest frame rate that the camera offers. */
@@ -42,6 +44,7 @@ export function CameraView({
 }: CameraViewProps): ReactElement | null {
   const device = useBackCamera(onUnavailable);
   const videoOutput = useVideoOutput({fileType: 'mp4', enableAudio: false});
+  const cameraRef = useRef<CameraRef>(null);
   const recordingRef = useRef<Recording>(null);
 
   useImperativeHandle(
@@ -53,6 +56,12 @@ export function CameraView({
       },
       stopRecording: () => recordingRef.current?.requestStop(),
       cancelRecording: () => recordingRef.current?.requestCancel(),
+      blinkTorch() {
+        const controller = cameraRef.current?.controller;
+        if (controller) {
+          blinkTorch(controller);
+        }
+      },
     }),
     [videoOutput],
   );
@@ -63,6 +72,7 @@ export function CameraView({
   }
   return (
     <Camera
+      ref={cameraRef}
       style={style}
       device={device}
       isActive={isActive}
@@ -71,7 +81,7 @@ export function CameraView({
       resizeMode="cover"
       // Android's default, a SurfaceView, ignores rounded corners and fades.
       implementationMode="compatible"
-      onStarted={onReady}
+      onStarted={() => onReady({hasTorch: device.hasTorch})}
       onError={onUnavailable}
     />
   );

@@ -15,9 +15,14 @@ import {styles} from './styles';
 interface Props {
   state: RecorderState;
   isPreparingClip: boolean;
+  hasTorchCountdown: boolean;
 }
 
-export function RecordingStatus({state, isPreparingClip}: Props): ReactElement {
+export function RecordingStatus({
+  state,
+  isPreparingClip,
+  hasTorchCountdown,
+}: Props): ReactElement {
   const {t} = useTranslation();
   if (state.phase === 'recording') {
     return (
@@ -32,10 +37,14 @@ export function RecordingStatus({state, isPreparingClip}: Props): ReactElement {
       </View>
     );
   }
+  const hint =
+    hasTorchCountdown && state.phase === 'idle'
+      ? 'torchCountdown'
+      : state.phase;
   return (
     <View style={styles.status}>
       <Text variant="controlLabel" color="contentSecondary" align="center">
-        {t(`camera.status.${isPreparingClip ? 'preparing' : state.phase}`, {
+        {t(`camera.status.${isPreparingClip ? 'preparing' : hint}`, {
           minSeconds: MIN_DURATION_SECONDS,
           maxSeconds: MAX_DURATION_SECONDS,
         })}

@@ -27,6 +27,7 @@ export function CameraControls({viewModel}: Props): ReactElement {
       <RecordingStatus
         state={recorder.state}
         isPreparingClip={isPreparingClip}
+        hasTorchCountdown={viewModel.hasTorchCountdown}
       />
       <View style={styles.buttons}>
         <SideButton
