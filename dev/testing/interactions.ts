@@ -19,6 +19,11 @@ export function selectRadio(name: string | RegExp): Promise<void> {
   return pressByRole('radio', name);
 }
 
+/** Requires Jest's fake timers. */
+export function advanceTime(durationMs: number): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Navigates from Home, in English. */
 export async function openRecordingGuide(
   strokeName = 'Forehand',

@@ -8,6 +8,7 @@ import {useServices} from 'services/ServicesContext';
 import type {CameraBlocker} from '../useCameraAccess';
 import {CameraControls} from './camera-controls';
 import {styles} from './styles';
+import {UnsavedRecordingDialog} from './unsaved-recording';
 import {useViewfinderViewModel} from './useViewfinderViewModel';
 import {ViewfinderOverlay} from './ViewfinderOverlay';
 
@@ -40,6 +41,7 @@ export function Viewfinder({strokeId, onBlocked}: Props): ReactElement {
           wasInterrupted={viewModel.wasInterrupted}
         />
       </View>
+      <UnsavedRecordingDialog {...viewModel.saver} />
     </Screen>
   );
 }
