@@ -8,6 +8,7 @@ import {
 } from 'features/analysis';
 import {analysing} from 'i18n/en/analysing';
 
+import {runUntilAborted} from '../../../dev/testing/analysisRuns';
 import {
   buildAnalysis,
   buildDoneOutcome,
@@ -31,18 +32,8 @@ async function importForehand() {
   await pressButton('Import');
 }
 
-/** Starts an analysis that runs until it is aborted. */
-async function startEndlessAnalysis() {
-  jest
-    .mocked(analyzeClip)
-    .mockImplementation(
-      ({signal}) =>
-        new Promise(resolve =>
-          signal?.addEventListener('abort', () =>
-            resolve({status: 'cancelled'}),
-          ),
-        ),
-    );
+async function renderRunningAnalysis() {
+  jest.mocked(analyzeClip).mockImplementation(runUntilAborted);
   const {services} = await renderApp();
   await importForehand();
   return {services, request: jest.mocked(analyzeClip).mock.calls[0][0]};
@@ -78,7 +69,7 @@ beforeEach(() => {
 });
 
 it('shows the processed frames out of the total', async () => {
-  const {request} = await startEndlessAnalysis();
+  const {request} = await renderRunningAnalysis();
 
   reportProgress(request);
 
@@ -89,7 +80,7 @@ it('shows the processed frames out of the total', async () => {
 });
 
 it('shows the tracked skeleton on its own video frame', async () => {
-  const {request} = await startEndlessAnalysis();
+  const {request} = await renderRunningAnalysis();
 
   reportProgress(request);
   await loadVideos();
@@ -100,8 +91,20 @@ it('shows the tracked skeleton on its own video frame', async () => {
   );
 });
 
+it('keeps the screen on while the analysis runs', async () => {
+  const {services} = await renderRunningAnalysis();
+
+  expect(services.wakeLock.lockCount).toBe(1);
+});
+
+it('releases the wake lock after a failure', async () => {
+  const {services} = await renderFailure('too_dark');
+
+  expect(services.wakeLock.lockCount).toBe(0);
+});
+
 it('aborts the analysis and removes its clip on Cancel', async () => {
-  const {request, services} = await startEndlessAnalysis();
+  const {request, services} = await renderRunningAnalysis();
 
   await pressButton('Cancel');
 

@@ -9,6 +9,7 @@ import {
 } from 'data';
 import type {PendingAnalysis} from 'features/history';
 import {useSceneNavigation} from 'scenes/routes';
+import {useWakeLock} from 'services/useWakeLock';
 
 interface AnalysingViewModel {
   /** Null when the analysis finished before the screen opened. */
@@ -27,6 +28,8 @@ export function useAnalysingViewModel(analysisId: string): AnalysingViewModel {
   if (pendingAnalysis && pendingAnalysis !== analysis) {
     setAnalysis(pendingAnalysis);
   }
+
+  useWakeLock(pendingAnalysis?.failure === null);
 
   useEffect(() => {
     if (isDone) {
