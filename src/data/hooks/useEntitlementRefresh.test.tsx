@@ -14,3 +14,13 @@ it('finds a purchase made elsewhere on return to the foreground', async () => {
 
   expect(screen.getByText('Pro')).toBeOnTheScreen();
 });
+
+it('does not refresh when a system alert closes', async () => {
+  const {services} = await renderApp();
+  const refresh = jest.spyOn(services.billing, 'refresh');
+
+  await emitAppState('inactive');
+  await emitAppState('active');
+
+  expect(refresh).not.toHaveBeenCalled();
+});

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {useAppDispatch} from 'data/redux/hooks';
 import {refreshEntitlement} from 'data/redux/subscription';
@@ -6,7 +6,7 @@ import {useServices} from 'services/ServicesContext';
 
 import {useAppStateListener} from './useAppStateListener';
 
-/** Refreshes on mount, when a purchase changes and on return to the foreground. */
+/** Refreshes on mount, when a purchase changes and on return from the background. */
 export function useEntitlementRefresh(): void {
   const dispatch = useAppDispatch();
   const {billing} = useServices();
@@ -18,8 +18,14 @@ export function useEntitlementRefresh(): void {
     );
   }, [billing, dispatch]);
 
+  // A refresh can raise an iOS sign-in alert, which makes the app `inactive`.
+  // Refreshing when that alert closes would raise it again.
+  const wasInBackgroundRef = useRef(false);
   useAppStateListener(status => {
-    if (status === 'active') {
+    if (status === 'background') {
+      wasInBackgroundRef.current = true;
+    } else if (status === 'active' && wasInBackgroundRef.current) {
+      wasInBackgroundRef.current = false;
       dispatch(refreshEntitlement());
     }
   });
