@@ -5,21 +5,20 @@ import type {VideoRef} from 'react-native-video';
  * events are too infrequent for an overlay. Returns the function that stops it.
  */
 export function pollPosition(
-  player: Pick<VideoRef, 'getCurrentPosition'>,
+  player: VideoRef,
   onPosition: (positionMs: number) => void,
 ): () => void {
   let isStopped = false;
-  let requestId = requestAnimationFrame(readPosition);
+  let requestId = requestAnimationFrame(reportPosition);
 
-  async function readPosition(): Promise<void> {
-    // The call rejects while the platform has released the player.
-    const seconds = await player.getCurrentPosition().catch(() => null);
+  async function reportPosition(): Promise<void> {
+    const positionMs = await readPositionMs(player);
     if (isStopped) {
       return;
     }
-    requestId = requestAnimationFrame(readPosition);
-    if (seconds !== null) {
-      onPosition(seconds * 1000);
+    requestId = requestAnimationFrame(reportPosition);
+    if (positionMs !== null) {
+      onPosition(positionMs);
     }
   }
 
@@ -27,4 +26,13 @@ export function pollPosition(
     isStopped = true;
     cancelAnimationFrame(requestId);
   };
+}
+
+/** Returns null when the player is unmounted or the platform has released it. */
+async function readPositionMs(player: VideoRef): Promise<number | null> {
+  try {
+    return 1000 * (await player.getCurrentPosition());
+  } catch {
+    return null;
+  }
 }
