@@ -24,9 +24,9 @@ export function ProgressPanel(): ReactElement {
   return (
     <Panel style={styles.panel}>
       <View style={layout.row}>
-        <Text aria-live="polite" variant="sectionTitle" style={layout.fill}>
-          {stageLabel}
-        </Text>
+        <View aria-live="polite" style={layout.fill}>
+          <Text variant="sectionTitle">{stageLabel}</Text>
+        </View>
         <Text variant="messageTitle">{t('analysing.percent', {percent})}</Text>
       </View>
       <ProgressBar label={stageLabel} percent={percent} />

@@ -57,7 +57,7 @@ export function FrameScrubber({
         <View style={styles.thumb} />
       </Animated.View>
       <Slider
-        aria-label={t('review.scrubber')}
+        accessibilityLabel={t('review.scrubber')}
         minimumValue={1}
         maximumValue={lastFrameIndex + 1}
         step={1}
