@@ -13,6 +13,9 @@ import {computeMarkerGeometry, positionLabel} from './markerGeometry';
 import {MarkerShapes} from './MarkerShapes';
 import {styles} from './styles';
 
+/** The label has a fixed size. */
+const MAX_FONT_SCALE = 1.15;
+
 interface Props {
   measurement: Measurement;
   frame: FrameKeypoints;
@@ -39,15 +42,15 @@ export function FaultMarker({
     handedness,
     pictureLayout,
   );
-  const isPositive = isOnTarget(measurement);
-  const fillColor = isPositive ? colors.positiveText : colors.accentFill;
+  const isInsideTarget = isOnTarget(measurement);
+  const fillColor = isInsideTarget ? colors.positiveText : colors.accentFill;
 
   return (
     <>
       <MarkerShapes
         geometry={geometry}
         fillColor={fillColor}
-        lineColor={isPositive ? colors.positiveText : colors.accentText}
+        lineColor={isInsideTarget ? colors.positiveText : colors.accentText}
       />
       {hasLabel && !isHeightMeasurement(measurement) && (
         <View
@@ -59,8 +62,8 @@ export function FaultMarker({
           ]}>
           <Text
             variant="controlLabel"
-            color={isPositive ? 'screenBackground' : 'contentPrimary'}
-            maxFontSizeMultiplier={1.15}>
+            color={isInsideTarget ? 'screenBackground' : 'contentPrimary'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatValue(measurement)}
           </Text>
         </View>

@@ -16,7 +16,10 @@ export function compareWithTarget(
   value: number,
   {targetMin, targetMax}: Measurement,
 ): number {
-  return Number(value > targetMax) - Number(value < targetMin);
+  if (value < targetMin) {
+    return -1;
+  }
+  return value > targetMax ? 1 : 0;
 }
 
 export function isOnTarget(measurement: Measurement): boolean {

@@ -45,7 +45,8 @@ export function createSeekQueue(
   }
 
   function completeSeek(): void {
-    const [completedRequest, queuedRequest] = [activeRequest, nextRequest];
+    const completedRequest = activeRequest;
+    const queuedRequest = nextRequest;
     if (!completedRequest) {
       return;
     }

@@ -18,11 +18,11 @@ import type {Insights} from 'features/progress';
 import {STROKE_IDS, type StrokeId} from 'features/strokes';
 
 import {
-  selectPlayingStrokes,
+  findPlayingStrokes,
   type CardFrame,
   type CardFrames,
   type Viewport,
-} from './selectPlayingStrokes';
+} from './findPlayingStrokes';
 
 /** Creating a video player is slow, so the playing cards change only once scrolling pauses. */
 const SCROLL_DEBOUNCE_MS = 150;
@@ -39,8 +39,8 @@ interface HomeViewModel {
 
 export function useHomeViewModel(): HomeViewModel {
   const isMotionReduced = useReducedMotion();
-  const analysedStrokeIds = useAppSelector(
-    selectAnalysedStrokeIds,
+  const analyzedStrokeIds = useAppSelector(
+    selectAnalyzedStrokeIds,
     shallowEqual,
   );
   const [cardFrames, setCardFrames] = useState<CardFrames>({});
@@ -50,14 +50,14 @@ export function useHomeViewModel(): HomeViewModel {
     unreadableCount: useAppSelector(selectUnreadableAnalysisCount),
     playingStrokeIds: isMotionReduced
       ? []
-      : selectPlayingStrokes(analysedStrokeIds, cardFrames, viewport),
+      : findPlayingStrokes(analyzedStrokeIds, cardFrames, viewport),
     handleScroll,
     setCardFrame: (strokeId, frame) =>
       setCardFrames(frames => ({...frames, [strokeId]: frame})),
   };
 }
 
-function selectAnalysedStrokeIds(state: RootState): StrokeId[] {
+function selectAnalyzedStrokeIds(state: RootState): StrokeId[] {
   return STROKE_IDS.filter(
     strokeId => selectStrokeProgress(state, strokeId).personalBest,
   );

@@ -42,12 +42,12 @@ export function StoreGate(): ReactElement | null {
 
 function LoadedApp(): ReactElement {
   const language = useAppSelector(state => selectSettings(state).language);
-  const [hasRecovered, setHasRecovered] = useState(false);
+  const [hadRenderError, setHadRenderError] = useState(false);
   useEntitlementRefresh();
   return (
     <UiProviders languageSetting={language}>
-      <ErrorBoundary onReset={() => setHasRecovered(true)}>
-        <SceneNavigator shouldRestoreAnalysis={!hasRecovered} />
+      <ErrorBoundary onReset={() => setHadRenderError(true)}>
+        <SceneNavigator shouldRestoreAnalysis={!hadRenderError} />
       </ErrorBoundary>
       <SaveErrorNotice />
     </UiProviders>

@@ -22,10 +22,12 @@ export function DeleteAnalysisDialog({
 
   async function confirmDeletion(): Promise<void> {
     onClose();
-    if (
-      analysisId &&
-      (await dispatch(deleteAnalysis(analysisId))) === 'failed'
-    ) {
+    // The button can be pressed again while the dialog fades out.
+    if (analysisId === null) {
+      return;
+    }
+    const result = await dispatch(deleteAnalysis(analysisId));
+    if (result === 'failed') {
       showSnackbar(t('history.deletion.failed'));
     }
   }

@@ -19,11 +19,11 @@ export function RangeBar({measurement}: Props): ReactElement {
   const {t} = useTranslation();
   const {formatValue, formatTarget} = useFeedback();
   const {value, targetStart, targetEnd} = computeRangePositions(measurement);
-  const isPositive = isOnTarget(measurement);
+  const isInsideTarget = isOnTarget(measurement);
   const labels: RangeLabel[] = [
     {
       text: t('result.ownValue', {value: formatValue(measurement)}),
-      color: isPositive ? 'contentPrimary' : 'accentText',
+      color: isInsideTarget ? 'contentPrimary' : 'accentText',
       position: value,
     },
     {
@@ -46,7 +46,7 @@ export function RangeBar({measurement}: Props): ReactElement {
         <View
           style={[
             styles.value,
-            isPositive && styles.positiveValue,
+            isInsideTarget && styles.positiveValue,
             {left: `${100 * value}%`},
           ]}
         />

@@ -21,6 +21,9 @@ const RING_PROPS = {
   strokeWidth: STROKE_WIDTH,
 };
 
+/** The caption must fit inside the ring. */
+const MAX_FONT_SCALE = 1.2;
+
 interface Props {
   score: number;
   isPersonalBest: boolean;
@@ -55,7 +58,7 @@ export function ScoreGauge({score, isPersonalBest}: Props): ReactElement {
       <Text
         variant="captionText"
         color="contentSecondary"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.scaleCaption}>
         {t('result.scale')}
       </Text>

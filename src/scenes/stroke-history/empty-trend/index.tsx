@@ -15,7 +15,7 @@ interface Props {
   strokeId: StrokeId;
 }
 
-/** Stands in for the trend until the stroke has an own analysis. */
+/** Replaces the trend until the stroke has an own analysis. */
 export function EmptyTrend({strokeId}: Props): ReactElement {
   const {t} = useTranslation();
   const isMotionReduced = useReducedMotion();

@@ -16,6 +16,9 @@ import {styles} from './styles';
 /** Small enough to hide behind the rounded corners of the closed row. */
 const CLOSED_SCALE = 0.7;
 
+/** The action has a fixed width. */
+const MAX_FONT_SCALE = 1.4;
+
 interface Props {
   label: string;
   isOpen: boolean;
@@ -52,7 +55,7 @@ export function DeleteAction({
         onPress={onPress}
         style={[layout.center, styles.deleteAction]}>
         <Icon name="trash-can-outline" size={24} />
-        <Text variant="chipLabel" maxFontSizeMultiplier={1.4}>
+        <Text variant="chipLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('common.delete')}
         </Text>
       </Touchable>

@@ -9,6 +9,7 @@ import {PLOT_BOTTOM} from './chartGeometry';
 
 /** An upper limit for the labels of all three languages. */
 const LABEL_WIDTH = 56;
+const MIN_DISTANCE_FOR_TWO_LABELS = 1.5 * LABEL_WIDTH;
 const LABEL_FONT_SIZE = 12;
 const LABEL_CAP_HEIGHT = 9;
 const LABEL_DISTANCE = 16;
@@ -29,8 +30,9 @@ export function Highlights({
   const {t} = useTranslation();
   const latestPoint = points[points.length - 1];
   const bestPoint = bestIndex === -1 ? null : points[bestIndex];
-  const isCrowded =
-    bestPoint !== null && chartWidth - bestPoint.x < 1.5 * LABEL_WIDTH;
+  const isBestNearLatest =
+    bestPoint !== null &&
+    chartWidth - bestPoint.x < MIN_DISTANCE_FOR_TWO_LABELS;
   const isLatestFalling = latestPoint.y > (points.at(-2) ?? latestPoint).y;
   return (
     <G>
@@ -39,7 +41,7 @@ export function Highlights({
           point={latestPoint}
           label={t('common.latest')}
           color={colors.contentPrimary}
-          prefersLabelBelow={isCrowded || isLatestFalling}
+          prefersLabelBelow={isBestNearLatest || isLatestFalling}
           chartWidth={chartWidth}
         />
       )}
@@ -76,12 +78,13 @@ function Highlight({
     ? y + LABEL_DISTANCE + LABEL_CAP_HEIGHT
     : y - LABEL_DISTANCE;
   // Near a score of 0 or 100 the label would leave the plot; the colour still identifies the point.
-  const hasRoom = baselineY >= LABEL_CAP_HEIGHT && baselineY <= PLOT_BOTTOM;
+  const isLabelInsidePlot =
+    baselineY >= LABEL_CAP_HEIGHT && baselineY <= PLOT_BOTTOM;
   return (
     <G fill={color}>
       <Circle cx={x} cy={y} r={12} fillOpacity={0.22} />
       <Circle cx={x} cy={y} r={6} />
-      {hasRoom && (
+      {isLabelInsidePlot && (
         <SvgText
           x={isAtRightEdge ? chartWidth : x}
           y={baselineY}

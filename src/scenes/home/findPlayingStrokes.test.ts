@@ -1,6 +1,6 @@
 import {STROKE_IDS} from 'features/strokes';
 
-import {selectPlayingStrokes} from './selectPlayingStrokes';
+import {findPlayingStrokes} from './findPlayingStrokes';
 
 const CARD_FRAMES = Object.fromEntries(
   STROKE_IDS.map((strokeId, index) => [
@@ -19,19 +19,19 @@ it.each([
   [300, ['kick_smash', 'vibora']],
 ])('at scroll offset %d plays %j', (y, expectedStrokeIds) => {
   expect(
-    selectPlayingStrokes([...STROKE_IDS], CARD_FRAMES, buildViewport(y)),
+    findPlayingStrokes([...STROKE_IDS], CARD_FRAMES, buildViewport(y)),
   ).toEqual(expectedStrokeIds);
 });
 
 it('prefers fully visible cards to a partly hidden one', () => {
   expect(
-    selectPlayingStrokes([...STROKE_IDS], CARD_FRAMES, buildViewport(20)),
+    findPlayingStrokes([...STROKE_IDS], CARD_FRAMES, buildViewport(20)),
   ).toEqual(['backhand', 'fh_volley']);
 });
 
 it('does not play a card outside the viewport', () => {
   expect(
-    selectPlayingStrokes(
+    findPlayingStrokes(
       ['forehand', 'kick_smash'],
       CARD_FRAMES,
       buildViewport(0),

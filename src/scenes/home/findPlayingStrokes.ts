@@ -19,7 +19,7 @@ export interface Viewport extends CardFrame {
  * Returns the most visible of `strokeIds`. Among equally visible cards it prefers
  * those near the focus line. A card without a frame counts as fully visible.
  */
-export function selectPlayingStrokes(
+export function findPlayingStrokes(
   strokeIds: StrokeId[],
   cardFrames: CardFrames,
   viewport: Viewport,
