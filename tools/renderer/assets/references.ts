@@ -115,7 +115,7 @@ export async function renderPreviewSheet(
   const margins =
     STROKES[strokeId].family === 'overhead'
       ? {topMargin: 0.08, bottomMargin: 0.05}
-      : {topMargin: 0.22, bottomMargin: 0.04};
+      : {topMargin: 0.25, bottomMargin: 0.13};
   const shot = frameShot(createClip(strokeId), timesSeconds, {
     size,
     centerX: 0.5,
