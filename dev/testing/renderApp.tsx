@@ -1,15 +1,11 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 
+import {STATE_KEY} from 'data/repositories/storedData';
 import type {Analysis} from 'features/history';
 
 import {App} from '../../App';
 import {createFakeServices, type FakeServices} from '../fakeServices';
-import {
-  STATE_KEY,
-  storeAnalyses,
-  storeState,
-  type StateOverrides,
-} from './seedStorage';
+import {storeAnalyses, storeState, type StateOverrides} from './seedStorage';
 
 const LOAD_TIMEOUT_MS = 10_000;
 

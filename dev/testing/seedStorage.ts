@@ -11,8 +11,6 @@ import type {Services} from 'services';
 
 import {buildDoneOutcome} from './builders';
 
-export {STATE_KEY};
-
 export type StateOverrides = Partial<Omit<PersistedState, 'settings'>> & {
   settings?: Partial<PersistedState['settings']>;
 };

@@ -1,6 +1,7 @@
-import {FIX_DIRECTIONS, type Measurement} from 'features/analysis';
-import {STROKES, type Criterion} from 'features/strokes';
+import {FIX_DIRECTIONS} from 'features/analysis';
+import {STROKES} from 'features/strokes';
 
+import {buildMeasurement} from '../../dev/testing/builders';
 import {createI18n} from './createI18n';
 import {feedback} from './en/feedback';
 import {createFeedback} from './useFeedback';
@@ -9,19 +10,6 @@ const CRITERIA = Object.values(STROKES).flatMap(({id: strokeId, criteria}) =>
   criteria.map(criterion => ({strokeId, ...criterion})),
 );
 const {formatTarget, formatValue} = createFeedback(createI18n('en').t);
-
-function buildMeasurement(
-  criterion: Partial<Criterion>,
-  value: number,
-): Measurement {
-  return {
-    ...CRITERIA[0],
-    ...criterion,
-    value,
-    subScore: 50,
-    direction: 'too_low',
-  };
-}
 
 it.each(['en', 'de', 'es'] as const)(
   'has a praise, both fixes and both fine-tunings for every criterion in %s',
@@ -77,7 +65,9 @@ it.each([
       targetMax: 180,
     } as const;
 
-    expect(formatValue(buildMeasurement(criterion, value))).toBe(expectedText);
+    expect(formatValue(buildMeasurement({...criterion, value}))).toBe(
+      expectedText,
+    );
   },
 );
 
@@ -96,7 +86,9 @@ it.each([
       targetMax: 1.9,
     } as const;
 
-    expect(formatValue(buildMeasurement(criterion, value))).toBe(expectedText);
+    expect(formatValue(buildMeasurement({...criterion, value}))).toBe(
+      expectedText,
+    );
   },
 );
 
@@ -107,9 +99,9 @@ it.each([
 ] as const)(
   'formats the %s target %d to %d as %s',
   (metric, targetMin, targetMax, expectedText) => {
-    expect(
-      formatTarget(buildMeasurement({metric, targetMin, targetMax}, 0)),
-    ).toBe(expectedText);
+    expect(formatTarget(buildMeasurement({metric, targetMin, targetMax}))).toBe(
+      expectedText,
+    );
   },
 );
 
@@ -123,7 +115,7 @@ it('never words a height just outside a target range like one inside it', () => 
       targetMin,
       targetMax,
       targetMax + 0.01,
-    ].map(value => formatValue(buildMeasurement(criterion, value)));
+    ].map(value => formatValue(buildMeasurement({...criterion, value})));
     return new Set(texts).size < texts.length;
   });
 

@@ -1,8 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {act, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Profiler, type ComponentProps} from 'react';
 
 import {buildRating} from '../../../dev/testing/builders';
+import {advanceTime} from '../../../dev/testing/interactions';
 import {
   completeSeeks,
   getOverlayPath,
@@ -30,7 +31,7 @@ function TestVideo(props: Partial<ComponentProps<typeof SwingVideo>>) {
 }
 
 function advanceDisplayFrames() {
-  return act(() => jest.advanceTimersByTimeAsync(100));
+  return advanceTime(100);
 }
 
 async function playUntil(timeMs: number) {

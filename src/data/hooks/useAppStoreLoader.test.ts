@@ -1,10 +1,10 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
 import {STATE_KEY} from 'data/repositories/storedData';
 
 import {createFakeServices, type FakeServices} from '../../../dev/fakeServices';
 import {buildAnalysis} from '../../../dev/testing/builders';
+import {advanceTime, emitAppState} from '../../../dev/testing/interactions';
 import {storeAnalysis, storeState} from '../../../dev/testing/seedStorage';
 import {copyStorage} from '../../../dev/testing/storageSnapshots';
 import {type AppStoreLoader, useAppStoreLoader} from './useAppStoreLoader';
@@ -18,10 +18,6 @@ beforeEach(async () => {
   await storeState(services, {settings: {language: 'de'}});
   await storeAnalysis(services, buildAnalysis({score: 62}));
 });
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function renderLoader() {
   const {result} = renderHook(() => useAppStoreLoader(services));
@@ -121,9 +117,8 @@ it('keeps the analyses and their quota when corrupt settings are reset', async (
 
 it('forwards app state changes to the store', async () => {
   const loader = await renderLoader();
-  const listener = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
 
-  listener?.('background');
+  await emitAppState('background');
 
   expect(getLoadedState(loader.current)?.runtime.isAppActive).toBe(false);
 });

@@ -109,12 +109,19 @@ it('jumps to the frame of a tapped marker and shows its note', async () => {
 it.each([
   ['Next frame', 1642],
   ['Previous frame', 1562],
-])('seeks on "%s" to %d ms, with a haptic', async (name, expectedMs) => {
-  const {haptics} = await renderFrameReview();
+])('seeks on "%s" to %d ms', async (name, expectedMs) => {
+  await renderFrameReview();
 
   await pressButton(name);
 
   expect(getVideoPositionsMs()).toEqual([expectedMs]);
+});
+
+it('plays a haptic on a frame step', async () => {
+  const {haptics} = await renderFrameReview();
+
+  await pressButton('Next frame');
+
   expect(haptics.playedEffects).toContain('selection');
 });
 

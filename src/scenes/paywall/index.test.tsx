@@ -2,7 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 
 import type {FakeBillingOptions} from '../../../dev/fakeBilling';
 import {createFakeServices} from '../../../dev/fakeServices';
-import {pressButton, selectRadio} from '../../../dev/testing/interactions';
+import {
+  advanceTime,
+  pressButton,
+  selectRadio,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
@@ -18,10 +22,6 @@ async function openPaywall(options: Partial<FakeBillingOptions> = {}) {
 
 function getButton(name: string) {
   return screen.getByRole('button', {name});
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 describe('plans', () => {
@@ -72,7 +72,7 @@ describe('buying', () => {
     expect(screen.queryByText('Unlimited analyses')).toBeNull();
   });
 
-  it('locks the plans and Restore while the store works', async () => {
+  it('disables the plans and Restore during a purchase', async () => {
     const {billing} = await openPaywall();
     billing.setOptions({delayMs: 1500});
 
@@ -196,7 +196,7 @@ describe('restoring', () => {
     expect(screen.getByText('Pro')).toBeOnTheScreen();
   });
 
-  it('says so when there is nothing to restore', async () => {
+  it('reports that there is nothing to restore', async () => {
     await openPaywall();
 
     await pressButton('Restore');

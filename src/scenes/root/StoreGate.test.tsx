@@ -1,5 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {STATE_KEY} from 'data/repositories/storedData';
+
 import {createFakeServices} from '../../../dev/fakeServices';
 import {buildAnalysis} from '../../../dev/testing/builders';
 import {
@@ -8,7 +10,6 @@ import {
   selectRadio,
 } from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {STATE_KEY} from '../../../dev/testing/seedStorage';
 
 it('opens Home when Retry follows a failed read', async () => {
   const services = createFakeServices();

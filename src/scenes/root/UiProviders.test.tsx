@@ -13,7 +13,7 @@ import {renderApp} from '../../../dev/testing/renderApp';
 
 jest.mock('features/analysis/analyzeClip');
 
-it('shows every screen and the feedback in German on a German device', async () => {
+it('shows the screens from Onboarding to Result in German on a German device', async () => {
   setDeviceLocales(['de-DE']);
   jest.mocked(analyzeClip).mockResolvedValue(
     buildDoneOutcome({

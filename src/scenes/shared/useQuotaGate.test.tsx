@@ -6,6 +6,7 @@ import {createSubscriptionEntitlement, DAY_MS} from 'features/subscription';
 import {createFakeServices} from '../../../dev/fakeServices';
 import {buildAnalysis, buildDoneOutcome} from '../../../dev/testing/builders';
 import {
+  advanceTime,
   openRecordingGuide,
   pressButton,
 } from '../../../dev/testing/interactions';
@@ -95,7 +96,7 @@ it('waits 3 s for an unresponsive store before it opens the Paywall', async () =
 
   await pressButton('Film my stroke');
   expect(queryPaywallTitle()).toBeNull();
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceTime(3000);
   expect(queryPaywallTitle()).toBeOnTheScreen();
 });
 
@@ -105,7 +106,7 @@ it('opens no Paywall when the player leaves during the check', async () => {
   await pressButton('Film my stroke');
 
   await pressButton('Back');
-  await act(() => jest.advanceTimersByTimeAsync(1500));
+  await advanceTime(1500);
 
   expect(queryPaywallTitle()).toBeNull();
 });

@@ -103,7 +103,7 @@ describe('quota', () => {
 });
 
 describe('failures', () => {
-  it('retries with the other racket arm and saves it as the setting', async () => {
+  it('retries with the other racket arm', async () => {
     analyzeClipMock.mockResolvedValueOnce(NO_RACKET);
     await runOwnAnalysis(store);
 
@@ -111,6 +111,15 @@ describe('failures', () => {
     await waitUntilIdle(store);
 
     expect(analyzeClipMock.mock.lastCall?.[0].handedness).toBe('left');
+  });
+
+  it('saves the racket arm of a retry as the setting', async () => {
+    analyzeClipMock.mockResolvedValueOnce(NO_RACKET);
+    await runOwnAnalysis(store);
+
+    store.dispatch(retryAnalysis({handedness: 'left'}));
+    await waitUntilIdle(store);
+
     expect(selectSettings(store.getState()).handedness).toBe('left');
   });
 

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import type {FakeBillingOptions} from '../../../dev/fakeBilling';
-import {createFakeServices} from '../../../dev/fakeServices';
-import {openRecordingGuide} from '../../../dev/testing/interactions';
-import {renderApp} from '../../../dev/testing/renderApp';
+import type {FakeBillingOptions} from '../../../../dev/fakeBilling';
+import {createFakeServices} from '../../../../dev/fakeServices';
+import {openRecordingGuide} from '../../../../dev/testing/interactions';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 jest.useFakeTimers();
 
@@ -32,9 +32,13 @@ it('reads "Pro" for a subscriber and is not a button', async () => {
   expect(screen.queryByRole('button', {name: 'Pro'})).toBeNull();
 });
 
-it('shows a legacy buyer no badge and no Paywall', async () => {
+it('shows a legacy buyer no badge', async () => {
   await renderWithPurchase('legacy');
   expect(screen.queryByText(/free left|^Pro$/)).toBeNull();
+});
+
+it('shows a legacy buyer no Paywall', async () => {
+  await renderWithPurchase('legacy');
 
   await openRecordingGuide();
 

@@ -1,4 +1,4 @@
-import {buildRating} from '../../../../dev/testing/builders';
+import {buildMeasurement} from '../../../../dev/testing/builders';
 import {computeRangePositions} from './rangeScale';
 
 it.each([
@@ -6,12 +6,7 @@ it.each([
   [60, {value: 0.1, targetStart: 0.5, targetEnd: 0.9}],
   [260, {value: 0.9, targetStart: 0.1, targetEnd: 0.3}],
 ])('positions %d and a target of 100 to 140 at %j', (value, expected) => {
-  const measurement = {
-    ...buildRating().measurements[0],
-    value,
-    targetMin: 100,
-    targetMax: 140,
-  };
+  const measurement = buildMeasurement({value, targetMin: 100, targetMax: 140});
 
   expect(computeRangePositions(measurement)).toEqual({
     value: expect.closeTo(expected.value),
