@@ -76,6 +76,7 @@ export function WebcamView({
     recordClip,
     stopRecording: () => endRecording.current?.('recorded'),
     cancelRecording: () => endRecording.current?.('cancelled'),
+    blinkTorch: () => {},
   }));
 
   return (
@@ -86,7 +87,7 @@ export function WebcamView({
         autoPlay
         muted
         playsInline
-        onPlaying={() => onReady()}
+        onPlaying={() => onReady({hasTorch: false})}
       />
     </View>
   );

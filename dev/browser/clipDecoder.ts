@@ -14,22 +14,16 @@ import {readFile} from './opfs';
 /** Covers floating-point rounding of timestamps. */
 const TIME_TOLERANCE_MS = 0.1;
 
-/** An edit list gives the frames that it hides negative timestamps. */
-async function getStartSeconds(track: InputVideoTrack): Promise<number> {
-  return Math.max(0, await track.getFirstTimestamp());
-}
-
 async function* decodeFrames(
   track: InputVideoTrack,
   startMs: number,
   intervalMs: number,
 ): AsyncGenerator<YuvFrame, null> {
-  const clipStartSeconds = await getStartSeconds(track);
   const sink = new VideoSampleSink(track);
   let nextTimeMs = startMs;
-  for await (const sample of sink.samples(clipStartSeconds + startMs / 1000)) {
+  for await (const sample of sink.samples(startMs / 1000)) {
     try {
-      const timeMs = (sample.timestamp - clipStartSeconds) * 1000;
+      const timeMs = sample.timestamp * 1000;
       if (timeMs >= nextTimeMs - TIME_TOLERANCE_MS) {
         nextTimeMs = timeMs + intervalMs;
         yield await copyYuvFrame(sample, timeMs);
@@ -46,8 +40,7 @@ async function createClip(input: Input): Promise<Clip> {
   if (!track || !(await track.canDecode())) {
     throw new Error('The file has no video track that this browser decodes');
   }
-  const durationSeconds =
-    (await track.computeDuration()) - (await getStartSeconds(track));
+  const durationSeconds = await track.computeDuration();
   let frames = decodeFrames(track, 0, 0);
 
   return {

@@ -25,5 +25,6 @@ export function createBrowserServices(): Services {
     keyValueStorage: AsyncStorage,
     modelRuntime,
     network,
+    wakeLock: {acquireLock: () => () => {}},
   };
 }
