@@ -33,7 +33,7 @@ export const REQUIRED_PASS_RATES = {
   croppedLegs: 1,
 };
 
-export type Target = keyof typeof REQUIRED_PASS_RATES;
+type Target = keyof typeof REQUIRED_PASS_RATES;
 
 export interface CalibrationCase {
   name: string;

@@ -15,7 +15,7 @@ export interface CaseResult extends Pick<
   isMet: boolean;
 }
 
-export interface TargetResult {
+interface TargetResult {
   name: string;
   detail: string;
   isMet: boolean;

@@ -31,7 +31,7 @@ export interface Shot {
   /** `still` has finer anti-aliasing than `draft`; `final` adds motion blur. */
   quality: 'draft' | 'still' | 'final';
   backdrop: 'court' | 'reflectiveGlass' | 'transparent';
-  /** The motion of a second player, who stands further from the net. */
+  /** The motion of a second player, who stands further from the camera. */
   bystanderMotion?: Motion;
 }
 

@@ -10,7 +10,7 @@ import {
   type Shot,
 } from '../shot';
 
-export type PictureJoints = Record<JointName, Vector2>;
+type PictureJoints = Record<JointName, Vector2>;
 
 /** Returns the joints at each time, from 0 to 1 over the shot's output. */
 export function projectJoints(

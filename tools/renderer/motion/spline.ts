@@ -1,4 +1,4 @@
-export interface Knot {
+interface Knot {
   time: number;
   value: number;
 }

@@ -17,7 +17,7 @@ const HANDLE_TOP_METERS = 0.06;
 /** The side of the square, from the handle's top upwards, that the face texture spans. */
 const FACE_TEXTURE_METERS = 0.34;
 
-export interface RacketDesign {
+interface RacketDesign {
   faceMaterial: Material;
   frameMaterial: Material;
   handleMaterial: Material;

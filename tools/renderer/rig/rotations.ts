@@ -3,7 +3,7 @@ import {Euler, MathUtils, Matrix4, Quaternion, Vector3} from 'three';
 const {degToRad} = MathUtils;
 
 /** A direction, and a second one that fixes the roll about it. */
-export type AxisPair = [primary: Vector3, secondary: Vector3];
+type AxisPair = [primary: Vector3, secondary: Vector3];
 
 /** Azimuth 0 is +z (the net) and +90 is -x (the player's right). */
 export function createDirection(

@@ -3,7 +3,7 @@ import type {CriterionId} from 'features/strokes';
 import type {Keyframe, Motion} from '../motion/motion';
 import type {Posture} from '../rig/pose';
 
-export type KeyframeName =
+type KeyframeName =
   | 'turn'
   | 'load'
   | 'backswing'
@@ -14,7 +14,7 @@ export type KeyframeName =
   | 'settle'
   | 'recovery';
 
-export interface NamedKeyframe extends Keyframe {
+interface NamedKeyframe extends Keyframe {
   name: KeyframeName;
 }
 
