@@ -2,13 +2,12 @@ import {parseArgs} from 'node:util';
 
 import {z} from 'zod';
 
-import {analyzeClip, loadAnalysisModels} from 'features/analysis';
+import {analyzeClip} from 'features/analysis';
 import {HANDEDNESSES, STROKE_IDS} from 'features/strokes';
 
-import {ffmpegDecoder} from './ffmpegDecoder';
+import {createNodeRequest} from './createNodeRequest';
 import {formatSummary} from './formatSummary';
 import {createInferenceMeter} from './inferenceMeter';
-import {nodeModelRuntime} from './nodeModelRuntime';
 import {writeOverlay} from './writeOverlay';
 
 const USAGE =
@@ -44,16 +43,13 @@ function parseOptions(): z.infer<typeof optionsSchema> {
 
 async function main(): Promise<void> {
   const options = parseOptions();
-  const {models, counts} = createInferenceMeter(
-    await loadAnalysisModels(nodeModelRuntime),
+  const request = await createNodeRequest(
+    options.clip,
+    options.stroke,
+    options.handedness,
   );
-  const outcome = await analyzeClip({
-    clipPath: options.clip,
-    strokeId: options.stroke,
-    handedness: options.handedness,
-    decoder: ffmpegDecoder,
-    models,
-  });
+  const {models, counts} = createInferenceMeter(request.models);
+  const outcome = await analyzeClip({...request, models});
   if (outcome.status === 'failed') {
     const summary = `No score: ${outcome.failureReason} (${outcome.detail})`;
     console.log(options.json ? JSON.stringify(outcome) : summary);

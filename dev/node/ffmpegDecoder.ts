@@ -4,26 +4,12 @@ import {createInterface} from 'node:readline';
 
 import type {ClipDecoder, YuvFrame} from 'services/clipDecoder';
 
+import {allocateFrame} from '../allocateFrame';
 import {probeVideo} from './probeVideo';
-import type {FrameFormat, VideoProperties} from './probeVideo';
+import type {VideoProperties} from './probeVideo';
 
 /** Covers the rounding of timestamps on their way through text. */
 const TIME_TOLERANCE_SECONDS = 0.0001;
-
-/** Returns an empty frame in ffmpeg's planar 4:2:0 layout. */
-export function allocateFrame(format: FrameFormat): YuvFrame {
-  const lumaSize = format.width * format.height;
-  const chromaWidth = Math.ceil(format.width / 2);
-  const chromaSize = chromaWidth * Math.ceil(format.height / 2);
-  return {
-    ...format,
-    timeMs: 0,
-    pixels: new Uint8Array(lumaSize + 2 * chromaSize),
-    y: {offset: 0, rowStride: format.width, pixelStride: 1},
-    u: {offset: lumaSize, rowStride: chromaWidth, pixelStride: 1},
-    v: {offset: lumaSize + chromaSize, rowStride: chromaWidth, pixelStride: 1},
-  };
-}
 
 function buildPassArguments(
   path: string,

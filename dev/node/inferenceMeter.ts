@@ -4,20 +4,29 @@ import type {Model, ModelName} from 'services/modelRuntime';
 export interface InferenceMeter {
   models: AnalysisModels;
   counts: Record<ModelName, number>;
+  elapsedMs: number;
 }
 
-/** Wraps `models` so that each counts its runs. */
+/** Wraps `models` so that their runs are counted and timed, one at a time. */
 export function createInferenceMeter(models: AnalysisModels): InferenceMeter {
-  const counts = {detector: 0, poseLite: 0, poseFull: 0, racket: 0};
-  return {
-    counts,
+  let lastRun = Promise.resolve<Float32Array[]>([]);
+  const meter: InferenceMeter = {
+    counts: {detector: 0, poseLite: 0, poseFull: 0, racket: 0},
+    elapsedMs: 0,
     models: mapModels(name => ({
       run(input) {
-        counts[name] += 1;
-        return models[name].run(input);
+        lastRun = lastRun.then(async () => {
+          const startMs = performance.now();
+          const outputs = await models[name].run(input);
+          meter.elapsedMs += performance.now() - startMs;
+          meter.counts[name] += 1;
+          return outputs;
+        });
+        return lastRun;
       },
     })),
   };
+  return meter;
 }
 
 export function mapModels(

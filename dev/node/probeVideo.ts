@@ -8,13 +8,9 @@ import type {
   ColorMatrix,
   RotationDegrees,
   TransferFunction,
-  YuvFrame,
 } from 'services/clipDecoder';
 
-export type FrameFormat = Pick<
-  YuvFrame,
-  'width' | 'height' | 'matrix' | 'transfer' | 'isFullRange'
->;
+import type {FrameFormat} from '../allocateFrame';
 
 export interface VideoProperties {
   info: ClipInfo;

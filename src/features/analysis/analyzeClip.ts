@@ -54,8 +54,9 @@ async function rateClip(
     models: createImageModels(request.models, request.signal),
     progress: new ProgressReporter(request, reader.durationMs),
   };
-  const player = selectPlayer(await scanClip(context));
-  const swing = await trackSwing(context, player, STROKES[request.strokeId]);
+  const stroke = STROKES[request.strokeId];
+  const player = selectPlayer(await scanClip(context), stroke);
+  const swing = await trackSwing(context, player, stroke);
   const rating = rateSwing(swing, request.strokeId, request.handedness);
   return {status: 'done', rating, poster: await samplePoster(reader, rating)};
 }

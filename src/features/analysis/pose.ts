@@ -11,7 +11,7 @@ import {JOINT_NAMES} from './types';
 import type {JointName} from './types';
 
 /** Below this, the pose model has guessed the joint's position. */
-const MIN_VISIBILITY = 0.6;
+const MIN_VISIBILITY = 0.7;
 
 /** `x` and `y` are pixels of a `Picture`. */
 export interface Landmark extends Point {

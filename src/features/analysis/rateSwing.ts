@@ -3,7 +3,7 @@ import type {Handedness, StrokeId} from 'features/strokes';
 
 import {createFrameKeypoints} from './createFrameKeypoints';
 import {findNearestSample} from './math/timeSeries';
-import {estimateBearing, getMiddleBearing} from './metrics/estimateBearing';
+import {estimateBearing, getLikeliestBearing} from './metrics/estimateBearing';
 import {measureCriteria} from './metrics/measureCriteria';
 import {detectPhases} from './phases/detectPhases';
 import {computeScore} from './scoring/computeScore';
@@ -13,10 +13,14 @@ import {buildSwing} from './tracking/buildSwing';
 import {interpolateSample} from './tracking/swing';
 import type {ObservedSwing} from './tracking/trackSwing';
 import type {StrokeRating} from './types';
-import {checkRacketArm} from './validity/checkRacketArm';
+import {checkRacketArm, checkRacketShare} from './validity/checkRacket';
 import {checkStrokeFamily} from './validity/checkStrokeFamily';
 import {checkSwingCoverage, checkSwingSpeed} from './validity/checkSwing';
-import {checkNotFromSide, checkWholeBody} from './validity/checkView';
+import {
+  checkNotFromSide,
+  checkSteadyScale,
+  checkWholeBody,
+} from './validity/checkView';
 
 /** Checks, measures and scores a tracked swing. */
 export function rateSwing(
@@ -26,20 +30,22 @@ export function rateSwing(
 ): StrokeRating {
   const {track, observations, frameTimes, pictureSize} = observed;
   const stroke = STROKES[strokeId];
-  const swing = buildSwing(observations);
+  const swing = buildSwing(observations, stroke);
   const bearing = estimateBearing(
     track,
     swing.sweep.timeMs,
     getSideSign(stroke.family),
   );
 
-  checkWholeBody(swing.samples);
+  checkWholeBody(swing, pictureSize);
+  checkSteadyScale(swing.samples);
   checkSwingSpeed(swing, stroke);
   checkNotFromSide(bearing);
+  checkRacketShare(swing);
   checkRacketArm(swing);
   checkStrokeFamily(swing, stroke);
 
-  const times = detectPhases(swing, stroke, getMiddleBearing(bearing));
+  const times = detectPhases(swing, stroke, getLikeliestBearing(bearing));
   checkSwingCoverage(swing.samples, times.contact);
   const measurements = measureCriteria(stroke, swing.samples, times, bearing);
 

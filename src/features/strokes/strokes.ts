@@ -34,7 +34,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'elbow_angle', [105, 155], 0.1),
       defineCriterion('contact', 'knee_angle', [120, 155], 0.2),
       defineCriterion('contact', 'contact_height_ratio', [-0.4, 0.45], 0.15),
-      defineCriterion('contact', 'elbow_angle', [120, 165], 0.1),
+      defineCriterion('contact', 'elbow_angle', [135, 175], 0.1),
       defineCriterion('contact', 'racket_angle', [-25, 25], 0.1),
       defineCriterion(
         'follow_through',
@@ -72,7 +72,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'racket_angle', [35, 90], 0.15),
       defineCriterion('preparation', 'elbow_angle', [75, 125], 0.15),
       defineCriterion('contact', 'knee_angle', [125, 160], 0.1),
-      defineCriterion('contact', 'racket_angle', [15, 65], 0.2),
+      defineCriterion('contact', 'racket_angle', [20, 70], 0.2),
       defineCriterion('contact', 'contact_height_ratio', [0.5, 1.3], 0.1),
       defineCriterion(
         'follow_through',
@@ -90,7 +90,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'torso_rotation', [50, 100], 0.2),
       defineCriterion('preparation', 'racket_angle', [30, 90], 0.1),
       defineCriterion('contact', 'knee_angle', [125, 160], 0.1),
-      defineCriterion('contact', 'racket_angle', [15, 65], 0.2),
+      defineCriterion('contact', 'racket_angle', [20, 70], 0.2),
       defineCriterion('contact', 'elbow_angle', [130, 180], 0.15),
       defineCriterion('contact', 'contact_height_ratio', [0.5, 1.3], 0.1),
       defineCriterion('follow_through', 'torso_rotation', [25, 80], 0.15),
@@ -105,7 +105,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'contact_height_ratio', [1.3, 2.1], 0.15),
       defineCriterion('preparation', 'elbow_angle', [65, 120], 0.1),
       defineCriterion('contact', 'contact_height_ratio', [1.2, 1.9], 0.25),
-      defineCriterion('contact', 'elbow_angle', [135, 180], 0.1),
+      defineCriterion('contact', 'elbow_angle', [125, 180], 0.1),
       defineCriterion('contact', 'racket_angle', [0, 55], 0.1),
       defineCriterion(
         'follow_through',
@@ -123,10 +123,10 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'torso_rotation', [70, 120], 0.15),
       defineCriterion('preparation', 'elbow_angle', [45, 95], 0.2),
       defineCriterion('preparation', 'knee_angle', [125, 160], 0.1),
-      defineCriterion('contact', 'contact_height_ratio', [1.1, 1.8], 0.2),
+      defineCriterion('contact', 'contact_height_ratio', [1.2, 1.9], 0.2),
       defineCriterion('contact', 'elbow_angle', [135, 180], 0.15),
       defineCriterion('contact', 'racket_angle', [-5, 50], 0.1),
-      defineCriterion('follow_through', 'torso_rotation', [-45, 15], 0.1),
+      defineCriterion('follow_through', 'torso_rotation', [-50, 10], 0.1),
     ],
   },
   kick_smash: {
@@ -140,7 +140,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'elbow_angle', [40, 95], 0.1),
       defineCriterion('contact', 'contact_height_ratio', [2.3, 3.1], 0.25),
       defineCriterion('contact', 'elbow_angle', [135, 180], 0.1),
-      defineCriterion('follow_through', 'torso_rotation', [-30, 40], 0.1),
+      defineCriterion('follow_through', 'torso_rotation', [-35, 35], 0.1),
     ],
   },
 };

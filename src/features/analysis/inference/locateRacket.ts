@@ -7,7 +7,7 @@ import type {Peak} from './heatmapPeaks';
 import type {ImageModel} from './imageModels';
 
 /** The crop on which the model was trained; see docs/racket-model.md. */
-const CROP_SIDE_TORSOS = 3.2;
+const CROP_SIDE_TORSOS = 2.8;
 const TIP_CHANNEL = 0;
 const GRIP_CHANNEL = 2;
 
@@ -15,8 +15,6 @@ const GRIP_CHANNEL = 2;
 export interface RacketObservation {
   tips: Peak[];
   grips: Peak[];
-  /** The unit shaft's component away from the lens, from -1 to 1. */
-  shaftDepth: number;
 }
 
 export async function locateRacket(
@@ -28,7 +26,7 @@ export async function locateRacket(
   const crop = createRegionTransform(
     createUprightRegion(wrist, CROP_SIDE_TORSOS * torsoPixels),
   );
-  const [heatmaps, [shaftDepth]] = await runRacketModel(picture, crop);
+  const [heatmaps] = await runRacketModel(picture, crop);
   const findPeaks = (channel: number): Peak[] =>
     findHeatmapPeaks(heatmaps, channel).map(peak => ({
       ...peak,
@@ -37,6 +35,5 @@ export async function locateRacket(
   return {
     tips: findPeaks(TIP_CHANNEL),
     grips: findPeaks(GRIP_CHANNEL),
-    shaftDepth,
   };
 }

@@ -1,6 +1,6 @@
 import type {PoseEstimate} from '../inference/estimatePose';
 import {computeDistance} from '../math/geometry';
-import {clampValue} from '../math/statistics';
+import {clampValue, interpolateValue} from '../math/statistics';
 import {selectInRange, shiftRange} from '../math/timeSeries';
 import type {TimeRange} from '../math/timeSeries';
 import {
@@ -19,12 +19,15 @@ const RECOVERY_RANGE = {startMs: 0, endMs: 1200};
 const YAW_BIAS_DEGREES = 5;
 const MAX_READY_HAND_GAP_TORSOS = 0.6;
 const MAX_READY_YAW_STEP_DEGREES = 10;
-/** A stance that puts the phone further round the wrong side is a player waiting side-on. */
-const MIN_BEARING_DEGREES = -25;
-/** Without a ready stance, the phone is taken to be no further round than the guide allows. */
+/** A stance that reads less may be a player who waits half turned. */
+const MIN_READY_BEARING_DEGREES = 25;
+
+/** Without a ready stance, the phone is taken to be between just off the front and the guide's limit. */
+const MIN_ASSUMED_BEARING_DEGREES = -25;
 const MAX_ASSUMED_BEARING_DEGREES = 60;
 /** A player may stay this far side-on until the clip ends. */
 const RECOVERY_MARGIN_DEGREES = 15;
+const LIKELIEST_BEARING_FRACTION = 0.2;
 
 /** The angle from the player's line to the net round to the phone: 0 in front, 90 on the hitting side. */
 export interface BearingRange {
@@ -65,13 +68,12 @@ export function estimateBearing(
       : [];
   });
   const readyBearing = Math.max(...readyBearings);
-  if (readyBearing >= MIN_BEARING_DEGREES) {
-    // A negative bearing may only be a player who waits slightly turned.
-    return {minDegrees: readyBearing, maxDegrees: Math.max(0, readyBearing)};
+  if (readyBearing >= MIN_READY_BEARING_DEGREES) {
+    return {minDegrees: readyBearing, maxDegrees: readyBearing};
   }
 
   const minDegrees = Math.max(
-    MIN_BEARING_DEGREES,
+    MIN_ASSUMED_BEARING_DEGREES,
     ...approach.map(measureBearing),
   );
   const recoveryBearing = Math.max(
@@ -85,9 +87,11 @@ export function estimateBearing(
   return {minDegrees, maxDegrees: Math.max(minDegrees, maxDegrees)};
 }
 
-export function getMiddleBearing({
-  minDegrees,
-  maxDegrees,
-}: BearingRange): number {
-  return (minDegrees + maxDegrees) / 2;
+/** Nearer the lower bound, because most players turn on past the net in the follow-through. */
+export function getLikeliestBearing(range: BearingRange): number {
+  return interpolateValue(
+    range.minDegrees,
+    range.maxDegrees,
+    LIKELIEST_BEARING_FRACTION,
+  );
 }

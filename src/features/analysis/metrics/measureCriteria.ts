@@ -9,7 +9,7 @@ import {createMeasurement} from '../scoring/computeScore';
 import type {SwingSample} from '../tracking/swing';
 import type {Measurement} from '../types';
 import {addBodyScale} from './bodyScale';
-import {getMiddleBearing} from './estimateBearing';
+import {getLikeliestBearing} from './estimateBearing';
 import type {BearingRange} from './estimateBearing';
 import {measureInstant, measurePosition} from './measureAtTime';
 import type {MeasureSample} from './measureAtTime';
@@ -28,7 +28,7 @@ export function addBearing(
   bearing: BearingRange,
   criterion: Criterion,
 ): number {
-  const likeliestValue = turnDegrees + getMiddleBearing(bearing);
+  const likeliestValue = turnDegrees + getLikeliestBearing(bearing);
   return clampValue(
     clampValue(likeliestValue, criterion.targetMin, criterion.targetMax),
     turnDegrees + bearing.minDegrees,

@@ -1,4 +1,3 @@
-import {getSideSign} from 'features/strokes';
 import type {Phase, Stroke} from 'features/strokes';
 
 import type {Swing} from '../tracking/buildSwing';
@@ -22,8 +21,12 @@ export function detectPhases(
 ): PhaseTimes {
   const {samples, path, sweep, torsoPixels} = swing;
   const contact = detectContact(path, sweep.timeMs, stroke, bearingDegrees);
-  const netYawDegrees = -getSideSign(stroke.family) * bearingDegrees;
-  const backswingEnd = detectBackswingEnd(samples, contact, netYawDegrees);
+  const backswingEnd = detectBackswingEnd(
+    samples,
+    contact,
+    stroke.family,
+    bearingDegrees,
+  );
   const racketDrop =
     stroke.id === 'kick_smash'
       ? detectRacketDrop(samples, contact, torsoPixels)

@@ -1,12 +1,16 @@
+import {getSideSign} from 'features/strokes';
+import type {StrokeFamily} from 'features/strokes';
+
 import {computeSoftArgmax, findMaxBy} from '../math/statistics';
 import {findNearestSample, listTimes, shiftRange} from '../math/timeSeries';
 import type {SwingSample} from '../tracking/swing';
-import {measureHandSetback} from './netDirection';
+import {measureHandSetback} from './swingDirection';
 
 const SEARCH_STEP_MS = 15;
 
-/** Relative to contact. It ends where the shoulders start to turn back. */
+/** Relative to contact. Each ends where the shoulders start to turn back. */
 const BACKSWING_RANGE = {startMs: -500, endMs: -200};
+const OVERHEAD_BACKSWING_RANGE = {startMs: -490, endMs: -320};
 const HAND_TOLERANCE_METERS = 0.08;
 
 /** Relative to contact. The racket drops while the legs already push up. */
@@ -18,12 +22,13 @@ const HIDDEN_TIP_DROP_TORSOS = 0.3;
 export function detectBackswingEnd(
   samples: SwingSample[],
   contactMs: number,
-  netYawDegrees: number,
+  family: StrokeFamily,
+  bearingDegrees: number,
 ): number {
-  const times = listTimes(
-    shiftRange(BACKSWING_RANGE, contactMs),
-    SEARCH_STEP_MS,
-  );
+  const netYawDegrees = -getSideSign(family) * bearingDegrees;
+  const range =
+    family === 'overhead' ? OVERHEAD_BACKSWING_RANGE : BACKSWING_RANGE;
+  const times = listTimes(shiftRange(range, contactMs), SEARCH_STEP_MS);
   const setbacks = times.map(timeMs =>
     measureHandSetback(findNearestSample(samples, timeMs).pose, netYawDegrees),
   );

@@ -1,9 +1,11 @@
+import type {Stroke} from 'features/strokes';
+
 import {subtractPoints} from '../math/geometry';
 import type {Point} from '../math/geometry';
 import {findMaxBy} from '../math/statistics';
 import {findNearestSample, listTimes} from '../math/timeSeries';
 import type {SwingSample} from '../tracking/swing';
-import {estimateNetYaw, getDirectionWeight} from './netDirection';
+import {estimateSwingDirection, getDirectionWeight} from './swingDirection';
 import {interpolatePath} from './racketPath';
 import type {PathPoint} from './racketPath';
 
@@ -37,8 +39,12 @@ export function measureSpeed(path: PathPoint[], timeMs: number): number {
   return (1000 * Math.hypot(x, y)) / (2 * SPEED_RADIUS_MS);
 }
 
-export function findSweep(samples: SwingSample[], path: PathPoint[]): Sweep {
-  const netYawDegrees = estimateNetYaw(samples);
+export function findSweep(
+  samples: SwingSample[],
+  path: PathPoint[],
+  stroke: Stroke,
+): Sweep {
+  const direction = estimateSwingDirection(samples, stroke);
   const range = {startMs: path[0].timeMs, endMs: path[path.length - 1].timeMs};
   const sweeps = listTimes(range, SEARCH_STEP_MS).map(timeMs => {
     const start = findNearestSample(samples, timeMs + DIRECTION_RANGE.startMs);
@@ -47,7 +53,7 @@ export function findSweep(samples: SwingSample[], path: PathPoint[]): Sweep {
     const weight =
       speed > MAX_BACKSWING_SPEED
         ? 1
-        : getDirectionWeight(start.pose, end.pose, netYawDegrees);
+        : getDirectionWeight(start.pose, end.pose, direction);
     return {timeMs, torsosPerSecond: weight * speed};
   });
   return findMaxBy(sweeps, ({torsosPerSecond}) => torsosPerSecond);

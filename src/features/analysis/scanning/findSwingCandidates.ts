@@ -1,7 +1,12 @@
+import type {Stroke} from 'features/strokes';
+
 import {computeDistance, subtractPoints, wrapDegrees} from '../math/geometry';
 import {computeMedian} from '../math/statistics';
 import {createRangeAround, selectInRange} from '../math/timeSeries';
-import {estimateNetYaw, getDirectionWeight} from '../phases/netDirection';
+import {
+  estimateSwingDirection,
+  getDirectionWeight,
+} from '../phases/swingDirection';
 import {
   getHipCenter,
   measureShoulderYawDegrees,
@@ -23,7 +28,7 @@ const MAX_MOVEMENT_COUNT = 3;
 export interface Movement {
   timeMs: number;
   activity: number;
-  /** `activity`, discounted when the hand moves away from the net. */
+  /** `activity`, discounted when it looks like a backswing. */
   forwardActivity: number;
   torsoPixels: number;
 }
@@ -35,8 +40,8 @@ export interface SwingCandidate {
   movements: Movement[];
 }
 
-function listMovements(track: PersonTrack): Movement[] {
-  const netYawDegrees = estimateNetYaw(track);
+function listMovements(track: PersonTrack, stroke: Stroke): Movement[] {
+  const direction = estimateSwingDirection(track, stroke);
   return track.slice(1).map((end, index) => {
     const start = track[index];
     const nearby = selectInRange(
@@ -58,7 +63,7 @@ function listMovements(track: PersonTrack): Movement[] {
       travelPixels / torsoPixels +
       Math.min(1, Math.abs(turnDegrees) / TURN_DEGREES_PER_TORSO);
     const forwardActivity =
-      activity * getDirectionWeight(start.pose, end.pose, netYawDegrees);
+      activity * getDirectionWeight(start.pose, end.pose, direction);
     return {
       timeMs: (start.timeMs + end.timeMs) / 2,
       activity,
@@ -68,8 +73,11 @@ function listMovements(track: PersonTrack): Movement[] {
   });
 }
 
-function selectLargestMovements(track: PersonTrack): Movement[] {
-  const movements = listMovements(track)
+function selectLargestMovements(
+  track: PersonTrack,
+  stroke: Stroke,
+): Movement[] {
+  const movements = listMovements(track, stroke)
     .filter(({activity}) => activity >= MIN_ACTIVITY)
     .sort((first, second) => second.activity - first.activity);
   const minActivity =
@@ -88,9 +96,12 @@ function selectLargestMovements(track: PersonTrack): Movement[] {
 }
 
 /** Returns the people who may be swinging, the most active first. */
-export function findSwingCandidates(tracks: PersonTrack[]): SwingCandidate[] {
+export function findSwingCandidates(
+  tracks: PersonTrack[],
+  stroke: Stroke,
+): SwingCandidate[] {
   return tracks
-    .map(track => ({track, movements: selectLargestMovements(track)}))
+    .map(track => ({track, movements: selectLargestMovements(track, stroke)}))
     .filter(({movements}) => movements.length > 0)
     .sort(
       (first, second) =>

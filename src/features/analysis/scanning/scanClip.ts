@@ -20,7 +20,7 @@ export async function scanClip(
     (1 - MIN_PERSON_SHARE) * Math.ceil(reader.durationMs / SCAN_INTERVAL_MS);
   let emptyCount = 0;
 
-  const wholeClip = {startMs: 0, endMs: reader.durationMs};
+  const wholeClip = {startMs: 0, endMs: Infinity};
   await reader.visitPictures(wholeClip, SCAN_INTERVAL_MS, async picture => {
     luminances.push(measureLuminance(picture));
     const [person] = await peopleTracker.addPicture(picture);

@@ -1,3 +1,5 @@
+import type {Stroke} from 'features/strokes';
+
 import {AnalysisFailure} from '../AnalysisFailure';
 import {computeSum, findMaxBy} from '../math/statistics';
 import {checkNotFromBehind} from '../validity/checkView';
@@ -14,8 +16,11 @@ function measureProminence(track: PersonTrack): number {
 }
 
 /** Returns the most prominent of the people who swing. `tracks` must not be empty. */
-export function selectPlayer(tracks: PersonTrack[]): SwingCandidate {
-  const candidates = findSwingCandidates(tracks);
+export function selectPlayer(
+  tracks: PersonTrack[],
+  stroke: Stroke,
+): SwingCandidate {
+  const candidates = findSwingCandidates(tracks, stroke);
   if (candidates.length === 0) {
     // From behind, the body can hide the whole swing.
     checkNotFromBehind(findMaxBy(tracks, measureProminence));

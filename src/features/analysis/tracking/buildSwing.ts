@@ -1,3 +1,5 @@
+import type {Stroke} from 'features/strokes';
+
 import {AnalysisFailure} from '../AnalysisFailure';
 import {computeMedian} from '../math/statistics';
 import {findSweep} from '../phases/findSweep';
@@ -12,7 +14,6 @@ import type {SwingSample} from './swing';
 import type {Observation} from './SwingObserver';
 
 const MIN_OBSERVATION_COUNT = 5;
-const MIN_RACKET_SHARE = 0.5;
 
 export interface Swing {
   /** In time order. */
@@ -23,7 +24,10 @@ export interface Swing {
 }
 
 /** Turns the models' output for single frames into one consistent movement. */
-export function buildSwing(allObservations: Observation[]): Swing {
+export function buildSwing(
+  allObservations: Observation[],
+  stroke: Stroke,
+): Swing {
   const observations = removeSideSwaps(allObservations);
   if (observations.length < MIN_OBSERVATION_COUNT) {
     throw new AnalysisFailure(
@@ -38,12 +42,8 @@ export function buildSwing(allObservations: Observation[]): Swing {
     observations.map(({racket}) => racket.tips),
     torsoPixels,
   );
-  const tipCount = tips.filter(tip => tip !== null).length;
-  if (tipCount < MIN_RACKET_SHARE * tips.length) {
-    throw new AnalysisFailure(
-      'no_racket',
-      `${tipCount} of ${tips.length} frames show the racket`,
-    );
+  if (tips.every(tip => tip === null)) {
+    throw new AnalysisFailure('no_racket', 'no frame shows the racket');
   }
   const samples = observations.map((observation, index) => ({
     timeMs: observation.timeMs,
@@ -51,5 +51,5 @@ export function buildSwing(allObservations: Observation[]): Swing {
     tip: tips[index],
   }));
   const path = createRacketPath(samples, torsoPixels);
-  return {samples, torsoPixels, path, sweep: findSweep(samples, path)};
+  return {samples, torsoPixels, path, sweep: findSweep(samples, path, stroke)};
 }

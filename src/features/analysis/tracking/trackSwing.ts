@@ -50,7 +50,7 @@ export async function trackSwing(
       () => SPARSE_GAP_MS,
     );
   }
-  const {path, sweep} = buildSwing(observer.observations);
+  const {path, sweep} = buildSwing(observer.observations, stroke);
   const contactMs = detectContact(
     path,
     sweep.timeMs,

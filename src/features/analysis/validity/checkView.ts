@@ -1,14 +1,24 @@
 import {AnalysisFailure} from '../AnalysisFailure';
-import {computeMedian} from '../math/statistics';
+import {computeMedian, computeQuantile} from '../math/statistics';
 import type {BearingRange} from '../metrics/estimateBearing';
-import {isVisible, measureShoulderYawDegrees} from '../pose';
+import {
+  isVisible,
+  measureShoulderYawDegrees,
+  measureTorsoPixels,
+} from '../pose';
 import type {Pose} from '../pose';
+import type {Swing} from '../tracking/buildSwing';
+import type {Size} from '../types';
 
 /** Seen from the front, even a long preparation keeps the median under 90°. */
 const MAX_MEDIAN_YAW_DEGREES = 105;
 /** Between the 60° that still scores well and a pure side view. */
 const MAX_BEARING_DEGREES = 75;
+/** A narrower picture cannot hold a swing. */
+const MIN_SHORT_SIDE_TORSOS = 2.8;
 const MIN_WHOLE_BODY_SHARE = 0.5;
+/** Leaning and stepping in change a torso's length in the picture by far less. */
+const MAX_TORSO_LENGTH_RATIO = 2;
 
 export function checkNotFromBehind(samples: {pose: Pose}[]): void {
   const yawDegrees = computeMedian(
@@ -32,7 +42,17 @@ export function checkNotFromSide({minDegrees}: BearingRange): void {
 }
 
 /** Fails a close-up. Cropped feet cost only the knee criterion. */
-export function checkWholeBody(samples: {pose: Pose}[]): void {
+export function checkWholeBody(
+  {samples, torsoPixels}: Swing,
+  {width, height}: Size,
+): void {
+  const shortSideTorsos = Math.min(width, height) / torsoPixels;
+  if (shortSideTorsos < MIN_SHORT_SIDE_TORSOS) {
+    throw new AnalysisFailure(
+      'no_person',
+      `the picture spans only ${shortSideTorsos} torso lengths`,
+    );
+  }
   const wholeCount = samples.filter(({pose}) =>
     [pose.leftKnee, pose.rightKnee].some(isVisible),
   ).length;
@@ -40,6 +60,18 @@ export function checkWholeBody(samples: {pose: Pose}[]): void {
     throw new AnalysisFailure(
       'no_person',
       `${wholeCount} of ${samples.length} frames show a knee`,
+    );
+  }
+}
+
+/** Fails a track that has slid from one figure to another. */
+export function checkSteadyScale(samples: {pose: Pose}[]): void {
+  const lengths = samples.map(({pose}) => measureTorsoPixels(pose));
+  const ratio = computeQuantile(lengths, 0.9) / computeQuantile(lengths, 0.1);
+  if (ratio > MAX_TORSO_LENGTH_RATIO) {
+    throw new AnalysisFailure(
+      'no_person',
+      `the torso's length changes by a factor of ${ratio}`,
     );
   }
 }

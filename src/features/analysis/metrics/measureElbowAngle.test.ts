@@ -1,0 +1,23 @@
+import {buildScaledSample} from '../../../../dev/testing/syntheticPose';
+import {measureElbowAngle} from './measureElbowAngle';
+
+it.each([
+  ['hangs straight', {x: -0.18, y: 0.02, z: 0}, 180],
+  ['points sideways', {x: -0.44, y: -0.24, z: 0}, 90],
+  ['points at the lens', {x: -0.18, y: -0.24, z: -0.26}, 90],
+  [
+    'looks straight but is foreshortened by half',
+    {x: -0.18, y: -0.11, z: -0.225},
+    120,
+  ],
+])('measures a forearm that %s', (_, rightWrist, expectedDegrees) => {
+  expect(
+    measureElbowAngle(buildScaledSample({joints: {rightWrist}})),
+  ).toBeCloseTo(expectedDegrees);
+});
+
+it('returns null for a hidden arm', () => {
+  expect(
+    measureElbowAngle(buildScaledSample({hiddenJoints: ['rightElbow']})),
+  ).toBeNull();
+});
