@@ -38,6 +38,10 @@ function UnavailableCameraView({onUnavailable}: CameraViewProps): null {
   return null;
 }
 
+function CrashingCameraView(): never {
+  throw new Error('Rendering failed because of camera=crash');
+}
+
 function overrideCamera(overrides: Partial<CameraService>): Partial<Services> {
   return {camera: {...camera, ...overrides}};
 }
@@ -52,10 +56,21 @@ const CAMERA_OVERRIDES: OverridesByValue<'camera'> = {
     getPermission: async () => 'granted',
     CameraView: UnavailableCameraView,
   }),
+  crash: overrideCamera({
+    getPermission: async () => 'granted',
+    CameraView: CrashingCameraView,
+  }),
 };
 
 const STORAGE_OVERRIDES: OverridesByValue<'storage'> = {
   full: {fileStore: {...fileStore, getFreeBytes: async () => 0}},
+  unwritable: {
+    fileStore: {
+      ...fileStore,
+      createDirectory: path =>
+        Promise.reject(new Error(`Cannot create directory ${path}`)),
+    },
+  },
   unreadable: {
     keyValueStorage: {
       ...AsyncStorage,

@@ -19,8 +19,8 @@ const previewOptionsSchema = z.strictObject({
       'pending',
     ])
     .optional(),
-  camera: z.enum(['asking', 'denied', 'unavailable']).optional(),
-  storage: z.enum(['full', 'unreadable']).optional(),
+  camera: z.enum(['asking', 'denied', 'unavailable', 'crash']).optional(),
+  storage: z.enum(['full', 'unreadable', 'unwritable']).optional(),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;

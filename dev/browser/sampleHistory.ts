@@ -22,7 +22,7 @@ const SAMPLE_HISTORY: SampleAnalysis[] = [
   {strokeId: 'forehand', score: 48, ageDays: 16},
   {strokeId: 'forehand', score: 55, ageDays: 9},
   {strokeId: 'forehand', score: 62, ageDays: 1},
-  {strokeId: 'backhand', score: 100, ageDays: 12},
+  {strokeId: 'backhand', score: 58, ageDays: 12},
   {strokeId: 'bandeja', score: 74, ageDays: 14},
   {strokeId: 'bandeja', score: 71, ageDays: 5},
 ];

@@ -32,21 +32,23 @@ export function defineScreenshots(
   captureFlow: (
     app: PreviewApp,
     saveScreenshot: SaveScreenshot,
+    consoleErrors: string[],
   ) => Promise<void>,
 ): void {
   for (const [language, device] of Object.entries(DEVICES)) {
     test.describe(language, () => {
       test.use({...device, deviceScaleFactor: 2});
 
-      test(title, async ({app, page}) => {
+      test(title, async ({app, page, consoleErrors}) => {
         await page.goto(url);
         await page.getByRole('button').first().waitFor();
-        await captureFlow(app, async name => {
+        const saveScreenshot: SaveScreenshot = async name => {
           await waitUntilSettled(page);
           await page.screenshot({
             path: join(OUTPUT_DIRECTORY, language, `${name}.png`),
           });
-        });
+        };
+        await captureFlow(app, saveScreenshot, consoleErrors);
       });
     });
   }

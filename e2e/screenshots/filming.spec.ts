@@ -1,3 +1,4 @@
+import {expect} from '../fixtures';
 import {defineScreenshots} from './defineScreenshots';
 
 defineScreenshots('first launch', '/', async (app, saveScreenshot) => {
@@ -53,5 +54,27 @@ defineScreenshots(
     await saveScreenshot('camera-storage-full');
     await app.pressButton(app.t('camera.importClip'));
     await saveScreenshot('import-storage-full');
+  },
+);
+
+defineScreenshots(
+  'unsaved recording',
+  '/?history=empty&storage=unwritable',
+  async (app, saveScreenshot) => {
+    await app.openCamera();
+    await app.pressButton(app.t('camera.recordButton.idle'));
+    await app.getButton(app.t('common.retry')).waitFor();
+    await saveScreenshot('camera-unsaved');
+  },
+);
+
+defineScreenshots(
+  'error boundary',
+  '/?history=empty&camera=crash',
+  async (app, saveScreenshot, consoleErrors) => {
+    await app.openCamera();
+    await app.getText(app.t('errors.unexpected.title')).waitFor();
+    await saveScreenshot('error-boundary');
+    expect(consoleErrors.pop()).toContain('camera=crash');
   },
 );
