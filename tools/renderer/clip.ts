@@ -1,5 +1,9 @@
-import type {Handedness, StrokeId} from 'features/strokes';
-import {getSideSign} from './motion/trueMetrics';
+import {
+  getSideSign,
+  STROKES,
+  type Handedness,
+  type StrokeId,
+} from 'features/strokes';
 import type {CameraPlacement, Shot} from './shot';
 import {buildStrokeMotion} from './strokes';
 
@@ -48,7 +52,8 @@ export function createClip(
     motion: buildStrokeMotion(strokeId, faultNames),
     camera: {
       ...placement,
-      bearingDegrees: placement.bearingDegrees * getSideSign(strokeId),
+      bearingDegrees:
+        placement.bearingDegrees * getSideSign(STROKES[strokeId].family),
     },
     size: {width: 720, height: 1280},
     bodyId: 'athletic',

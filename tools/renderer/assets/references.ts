@@ -2,7 +2,7 @@ import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {computePosterBounds} from 'features/analysis/playerBounds';
 import type {StrokeRating} from 'features/analysis/types';
-import {STROKES, type StrokeId} from 'features/strokes';
+import type {StrokeId} from 'features/strokes';
 import sharp from 'sharp';
 import {PREVIEW_SHEET_LAYOUT} from '../../../src/assets/references/previewSheetLayout';
 import {analyzeVideo} from '../analyzeVideo';
@@ -17,6 +17,11 @@ const STILL_HEIGHT_PIXELS = 720;
 /** Seven sheets of 25 such cells decode to 49 MB. */
 const PREVIEW_CELL_PIXELS = 264;
 const PREVIEW_CONTACT_CELL_INDEX = 13;
+/** A cell is square, so a wide swing needs vertical margins to fit across it. */
+const PREVIEW_MARGINS = {
+  wideSwing: {topMargin: 0.25, bottomMargin: 0.13},
+  tallSwing: {topMargin: 0.08, bottomMargin: 0.05},
+};
 const RATING_DECIMAL_COUNT = 4;
 /** Fields of the `analyze` command's output that are no part of the rating. */
 const DIAGNOSTIC_FIELDS = ['status', 'inferenceCounts'];
@@ -111,15 +116,10 @@ export async function renderPreviewSheet(
     (_, index) =>
       ((index - PREVIEW_CONTACT_CELL_INDEX) * frameDurationMs) / 1000,
   );
-  // The picker cuts the sides off an overhead's cell, and top and bottom off the others.
-  const margins =
-    STROKES[strokeId].family === 'overhead'
-      ? {topMargin: 0.08, bottomMargin: 0.05}
-      : {topMargin: 0.25, bottomMargin: 0.13};
   const shot = frameShot(createClip(strokeId), timesSeconds, {
     size,
     centerX: 0.5,
-    ...margins,
+    ...PREVIEW_MARGINS[strokeId === 'kick_smash' ? 'tallSwing' : 'wideSwing'],
   });
   const cells = (await renderFrames(page, shot, timesSeconds)).map(
     (input, index) => ({

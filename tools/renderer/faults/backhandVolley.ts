@@ -74,7 +74,7 @@ export const BACKHAND_VOLLEY_FAULTS: Record<string, Fault> = {
       backswing: {racketArm: {elbow: -16}},
       drive: {racketArm: {elbow: -40, azimuth: 18, elevation: -6, twist: -10}},
       contact: {
-        racketArm: {elbow: -64, azimuth: 34, elevation: -18, twist: -18},
+        racketArm: {elbow: -69, azimuth: 34, elevation: -18, twist: -18},
         wrist: {deviation: -24},
       },
       extension: {

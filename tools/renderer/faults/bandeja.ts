@@ -84,7 +84,7 @@ export const BANDEJA_FAULTS: Record<string, Fault> = {
         wrist: {extension: 4},
       },
       contact: {
-        racketArm: {azimuth: -10, elevation: -39, twist: 3, elbow: -57},
+        racketArm: {azimuth: -10, elevation: -43, twist: 3, elbow: -62},
         wrist: {extension: 8, deviation: -4},
       },
       extension: {

@@ -1,4 +1,5 @@
 import {
+  getSideSign,
   STROKES,
   type Criterion,
   type Metric,
@@ -26,11 +27,6 @@ export function sampleJoints(
 ): Joints {
   rig.setPose(samplePose(motion, timeSeconds));
   return rig.getJoints();
-}
-
-/** +1 for a stroke that a right-hander hits on the right, -1 on the left. */
-export function getSideSign(strokeId: StrokeId): number {
-  return STROKES[strokeId].family === 'backhand_side' ? -1 : 1;
 }
 
 function measureInteriorDegrees(
@@ -110,7 +106,8 @@ export function measureCriteria(
   strokeId: StrokeId,
 ): TrueMeasurement[] {
   const phaseTimesSeconds = findPhaseTimesSeconds(rig, motion);
-  return STROKES[strokeId].criteria.map(criterion => {
+  const {criteria, family} = STROKES[strokeId];
+  return criteria.map(criterion => {
     const joints = sampleJoints(
       rig,
       motion,
@@ -118,7 +115,7 @@ export function measureCriteria(
     );
     return {
       ...criterion,
-      value: measureMetrics(joints, getSideSign(strokeId))[criterion.metric],
+      value: measureMetrics(joints, getSideSign(family))[criterion.metric],
     };
   });
 }
