@@ -91,7 +91,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
       defineCriterion('preparation', 'racket_angle', [30, 90], 0.1),
       defineCriterion('contact', 'knee_angle', [125, 160], 0.1),
       defineCriterion('contact', 'racket_angle', [20, 70], 0.2),
-      defineCriterion('contact', 'elbow_angle', [130, 180], 0.15),
+      defineCriterion('contact', 'elbow_angle', [120, 180], 0.15),
       defineCriterion('contact', 'contact_height_ratio', [0.5, 1.3], 0.1),
       defineCriterion('follow_through', 'torso_rotation', [25, 80], 0.15),
     ],

@@ -84,3 +84,15 @@ export function computeDepthExtent(
     Math.max(0, trueLength ** 2 - computeDistance(start, end) ** 2),
   );
 }
+
+export function computePictureAngleDegrees(
+  start: Point,
+  vertex: Point,
+  end: Point,
+): number {
+  return computeAngleDegrees(
+    {...start, z: 0},
+    {...vertex, z: 0},
+    {...end, z: 0},
+  );
+}

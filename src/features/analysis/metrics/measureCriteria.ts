@@ -1,9 +1,7 @@
-import {getSideSign} from 'features/strokes';
 import type {Criterion, Metric, Stroke} from 'features/strokes';
 
 import {AnalysisFailure} from '../AnalysisFailure';
 import {clampValue, computeSum} from '../math/statistics';
-import {findNearestSample} from '../math/timeSeries';
 import type {PhaseTimes} from '../phases/detectPhases';
 import {createMeasurement} from '../scoring/computeScore';
 import type {SwingSample} from '../tracking/swing';
@@ -11,12 +9,7 @@ import type {Measurement} from '../types';
 import {addBodyScale} from './bodyScale';
 import {getLikeliestBearing} from './estimateBearing';
 import type {BearingRange} from './estimateBearing';
-import {measureInstant, measurePosition} from './measureAtTime';
-import type {MeasureSample} from './measureAtTime';
-import {measureElbowAngle} from './measureElbowAngle';
-import {measureKneeAngle} from './measureKneeAngle';
-import {measureRacketAngle, measureRacketHeight} from './measureRacket';
-import {measureShoulderTurn} from './measureShoulderTurn';
+import {measureCriterion} from './measureCriterion';
 
 const RACKET_METRICS: Metric[] = ['racket_angle', 'contact_height_ratio'];
 /** A quarter, with room for the rounding of a sum of weights. */
@@ -61,33 +54,10 @@ export function measureCriteria(
   bearing: BearingRange,
 ): Measurement[] {
   const samples = addBodyScale(swingSamples);
-  const sampleMeasures: Record<Metric, MeasureSample> = {
-    knee_angle: ({pose}) => measureKneeAngle(pose),
-    elbow_angle: measureElbowAngle,
-    torso_rotation: sample =>
-      measureShoulderTurn(sample, getSideSign(stroke.family)),
-    racket_angle: measureRacketAngle,
-    contact_height_ratio: measureRacketHeight,
-  };
-
-  function measureValue({phase, metric}: Criterion): number | null {
-    const measureSample = sampleMeasures[metric];
-    if (phase === 'contact') {
-      return measureInstant(samples, times.contact, measureSample);
-    }
-    if (phase === 'follow_through') {
-      return measurePosition(samples, times.follow_through, measureSample);
-    }
-    if (times.racketDrop !== null && metric === 'racket_angle') {
-      return measureSample(findNearestSample(samples, times.racketDrop));
-    }
-    return measurePosition(samples, times.backswingEnd, measureSample);
-  }
-
   const measurements: Measurement[] = [];
   const missingCriteria: Criterion[] = [];
   for (const criterion of stroke.criteria) {
-    const value = measureValue(criterion);
+    const value = measureCriterion(criterion, stroke.family, samples, times);
     if (value === null || Number.isNaN(value)) {
       missingCriteria.push(criterion);
     } else if (criterion.metric === 'torso_rotation') {

@@ -1,20 +1,40 @@
-import {computeAngleDegrees, computeDepthExtent} from '../math/geometry';
+import {
+  computeAngleDegrees,
+  computeDepthExtent,
+  computePictureAngleDegrees,
+} from '../math/geometry';
 import {isVisible} from '../pose';
+import type {Pose} from '../pose';
 import type {ScaledSample} from './bodyScale';
+
+function isArmVisible({rightShoulder, rightElbow, rightWrist}: Pose): boolean {
+  return [rightShoulder, rightElbow, rightWrist].every(isVisible);
+}
 
 /**
  * The pose model places joints well in the picture but poorly in depth, so depth
- * comes from each bone's foreshortening. In a stroke, upper arm and forearm both
+ * comes from each bone's foreshortening. In an arm that reaches out, both bones
  * point towards the lens or both away from it.
  */
 export function measureElbowAngle({pose, scale}: ScaledSample): number | null {
-  const {rightShoulder: shoulder, rightElbow: elbow, rightWrist: wrist} = pose;
-  if (![shoulder, elbow, wrist].every(isVisible)) {
+  if (!isArmVisible(pose)) {
     return null;
   }
+  const {rightShoulder: shoulder, rightElbow: elbow, rightWrist: wrist} = pose;
   return computeAngleDegrees(
     {...shoulder, z: computeDepthExtent(shoulder, elbow, scale.upperArm)},
     {...elbow, z: 0},
     {...wrist, z: -computeDepthExtent(elbow, wrist, scale.forearm)},
   );
+}
+
+/** For a forearm that folds back towards the head, where the angle in the picture is the better estimate. */
+export function measureFoldedElbowAngle({pose}: ScaledSample): number | null {
+  return isArmVisible(pose)
+    ? computePictureAngleDegrees(
+        pose.rightShoulder,
+        pose.rightElbow,
+        pose.rightWrist,
+      )
+    : null;
 }

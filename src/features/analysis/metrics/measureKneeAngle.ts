@@ -1,4 +1,8 @@
-import {computeAngleDegrees, DEGREES_PER_RADIAN} from '../math/geometry';
+import {
+  computeAngleDegrees,
+  computePictureAngleDegrees,
+  DEGREES_PER_RADIAN,
+} from '../math/geometry';
 import {computeMean, interpolateValue} from '../math/statistics';
 import {isVisible, measureYawDegrees} from '../pose';
 import type {Landmark, Pose} from '../pose';
@@ -14,9 +18,7 @@ const MAX_HIDDEN_BEND_DEGREES = 42;
 const WORLD_ANGLE_WEIGHT = 0.15;
 
 function measurePictureBend([hip, knee, ankle]: Leg): number {
-  return (
-    180 - computeAngleDegrees({...hip, z: 0}, {...knee, z: 0}, {...ankle, z: 0})
-  );
+  return 180 - computePictureAngleDegrees(hip, knee, ankle);
 }
 
 function measureWorldBend([hip, knee, ankle]: Leg): number {

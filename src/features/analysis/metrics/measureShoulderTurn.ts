@@ -5,7 +5,7 @@ import type {ScaledSample} from './bodyScale';
 /** On rendered strokes the shoulders narrow a little less than their turn implies. */
 const WIDTH_YAW_GAIN = 1.08;
 /** The pose model reads an open body in full, but a turned one as low as 0°. */
-const SQUARE_BODY_YAW_DEGREES = -4;
+const SQUARE_BODY_YAW_DEGREES = -6;
 const SIDE_TRANSITION_DEGREES = 5;
 
 /**

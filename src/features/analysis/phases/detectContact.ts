@@ -21,8 +21,11 @@ const REACH_LEAD_MS_PER_DEGREE = 0.45;
 const CROSSING_SEARCH_RANGE = {startMs: -220, endMs: 220};
 /** How much of its way across the picture the racket has gone at contact, seen from the front. */
 const FRONTAL_CROSSING_SHARE = 0.01;
+const VOLLEY_CROSSING_SHARE = 0.09;
 /** From the side, the racket's way towards the net also crosses the picture. */
 const CROSSING_SHARE_PER_DEGREE = 0.005;
+/** A full reach that is earlier still is the preparation of a ball taken low. */
+const MAX_CROSSING_LAG_MS = 40;
 
 /** Returns the time near the sweep at which the racket is furthest up and out. */
 export function findFullReach(
@@ -82,12 +85,22 @@ export function detectContact(
   if (stroke.id === 'kick_smash') {
     return findFullReach(path, sweepMs, SMASH_HEIGHT_SHARE);
   }
-  if (stroke.family === 'overhead') {
-    return (
-      findFullReach(path, sweepMs, SIDEARM_HEIGHT_SHARE) +
-      REACH_LEAD_MS_PER_DEGREE * bearing
-    );
+  const frontalShare = stroke.isVolley
+    ? VOLLEY_CROSSING_SHARE
+    : FRONTAL_CROSSING_SHARE;
+  const share = frontalShare + CROSSING_SHARE_PER_DEGREE * bearing;
+  const crossingMs = findCrossing(
+    path,
+    sweepMs,
+    getSideSign(stroke.family),
+    share,
+  );
+  if (stroke.family !== 'overhead') {
+    return crossingMs;
   }
-  const share = FRONTAL_CROSSING_SHARE + CROSSING_SHARE_PER_DEGREE * bearing;
-  return findCrossing(path, sweepMs, getSideSign(stroke.family), share);
+  const fullReachMs = findFullReach(path, sweepMs, SIDEARM_HEIGHT_SHARE);
+  return Math.max(
+    fullReachMs + REACH_LEAD_MS_PER_DEGREE * bearing,
+    crossingMs - MAX_CROSSING_LAG_MS,
+  );
 }
