@@ -93,3 +93,8 @@ export function measureYawDegrees(left: Landmark, right: Landmark): number {
 export function measureShoulderYawDegrees(pose: Pose): number {
   return measureYawDegrees(pose.leftShoulder, pose.rightShoulder);
 }
+
+/** False in a close-up. Cropped feet alone cost only the knee criterion. */
+export function showsWholeBody(pose: Pose): boolean {
+  return [pose.leftKnee, pose.rightKnee].some(isVisible);
+}

@@ -161,12 +161,13 @@ it('fails a side view with bad_angle', () => {
   expect(getFailureReason(buildObservedSwing(keyframes))).toBe('bad_angle');
 });
 
-it('fails a close-up with no_person', () => {
-  const swing = buildObservedSwing(FOREHAND, {
-    hiddenJoints: ['leftKnee', 'rightKnee'],
-  });
-
-  expect(getFailureReason(swing)).toBe('no_person');
+it.each([
+  ['near', 4],
+  ['far', 0.4],
+])('fails a player who is too %s with no_person', (_, sizeFactor) => {
+  expect(getFailureReason(buildObservedSwing(FOREHAND, {sizeFactor}))).toBe(
+    'no_person',
+  );
 });
 
 it('fails with no_person when over a quarter of the weight is hidden', () => {

@@ -18,8 +18,8 @@ import {checkStrokeFamily} from './validity/checkStrokeFamily';
 import {checkSwingCoverage, checkSwingSpeed} from './validity/checkSwing';
 import {
   checkNotFromSide,
+  checkPlayerSize,
   checkSteadyScale,
-  checkWholeBody,
 } from './validity/checkView';
 
 /** Checks, measures and scores a tracked swing. */
@@ -37,7 +37,7 @@ export function rateSwing(
     getSideSign(stroke.family),
   );
 
-  checkWholeBody(swing, pictureSize);
+  checkPlayerSize(swing.torsoPixels, pictureSize);
   checkSteadyScale(swing.samples);
   checkSwingSpeed(swing, stroke);
   checkNotFromSide(bearing);

@@ -103,7 +103,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [65, 115], 0.2),
       defineCriterion('preparation', 'contact_height_ratio', [1.3, 2.1], 0.15),
-      defineCriterion('preparation', 'elbow_angle', [65, 120], 0.1),
+      defineCriterion('preparation', 'elbow_angle', [55, 120], 0.1),
       defineCriterion('contact', 'contact_height_ratio', [1.2, 1.9], 0.25),
       defineCriterion('contact', 'elbow_angle', [125, 180], 0.1),
       defineCriterion('contact', 'racket_angle', [0, 55], 0.1),
@@ -121,7 +121,7 @@ export const STROKES: Record<StrokeId, Stroke> = {
     isVolley: false,
     criteria: [
       defineCriterion('preparation', 'torso_rotation', [70, 120], 0.15),
-      defineCriterion('preparation', 'elbow_angle', [45, 95], 0.2),
+      defineCriterion('preparation', 'elbow_angle', [40, 95], 0.2),
       defineCriterion('preparation', 'knee_angle', [125, 160], 0.1),
       defineCriterion('contact', 'contact_height_ratio', [1.2, 1.9], 0.2),
       defineCriterion('contact', 'elbow_angle', [135, 180], 0.15),

@@ -50,7 +50,7 @@ export const analysing = {
     no_swing: {
       title: 'Wir haben keinen Schlag gefunden',
       message:
-        'Film einen ganzen Schlag in normalem Tempo, mit etwas Zeit davor und danach.',
+        'Film einen ganzen Schlag in normalem Tempo, mit etwas Zeit davor und danach, und prüf deinen Schlagarm.',
     },
     wrong_stroke: {
       title: 'Das ist wohl ein anderer Schlag',

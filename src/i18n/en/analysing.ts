@@ -45,7 +45,7 @@ export const analysing = {
     no_swing: {
       title: 'We couldn’t find a swing',
       message:
-        'Film one complete stroke at normal speed, with a moment before and after it.',
+        'Film one complete stroke at normal speed, with a moment before and after it, and check your racket arm.',
     },
     wrong_stroke: {
       title: 'Was it another stroke?',

@@ -49,7 +49,7 @@ export const analysing = {
     no_swing: {
       title: 'No hemos visto ningún golpe',
       message:
-        'Graba un golpe completo a velocidad normal, con un momento antes y otro después.',
+        'Graba un golpe completo a velocidad normal, con un momento antes y otro después, y revisa qué brazo tienes elegido.',
     },
     wrong_stroke: {
       title: 'Parece otro golpe',

@@ -11,6 +11,9 @@ import {measureKneeAngle} from './measureKneeAngle';
 import {measureRacketAngle, measureRacketHeight} from './measureRacket';
 import {measureShoulderTurn} from './measureShoulderTurn';
 
+/** At contact the knees point at the lens, which hides their bend; just before, they do not. */
+const STANCE_LEAD_MS = 70;
+
 function selectSampleMeasure(
   {phase, metric}: Criterion,
   family: StrokeFamily,
@@ -45,7 +48,13 @@ export function measureCriterion(
         ? measureSample(findNearestSample(samples, times.racketDrop))
         : measurePosition(samples, times.backswingEnd, measureSample);
     case 'contact':
-      return measureInstant(samples, times.contact, measureSample);
+      return criterion.metric === 'knee_angle'
+        ? measurePosition(
+            samples,
+            times.contact - STANCE_LEAD_MS,
+            measureSample,
+          )
+        : measureInstant(samples, times.contact, measureSample);
     case 'follow_through':
       return measurePosition(samples, times.follow_through, measureSample);
   }

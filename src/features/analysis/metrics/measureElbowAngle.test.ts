@@ -1,5 +1,5 @@
 import {buildScaledSample} from '../../../../dev/testing/syntheticPose';
-import {measureElbowAngle} from './measureElbowAngle';
+import {measureElbowAngle, measureFoldedElbowAngle} from './measureElbowAngle';
 
 it.each([
   ['hangs straight', {x: -0.18, y: 0.02, z: 0}, 180],
@@ -20,4 +20,13 @@ it('returns null for a hidden arm', () => {
   expect(
     measureElbowAngle(buildScaledSample({hiddenJoints: ['rightElbow']})),
   ).toBeNull();
+});
+
+it.each([
+  ['in the picture plane', {x: -0.08, y: -0.34, z: 0.2}, expect.closeTo(45)],
+  ['not at all when it is seen end-on', {x: -0.16, y: -0.34, z: 0.2}, null],
+])('measures a folded arm %s', (_, rightWrist, expectedDegrees) => {
+  expect(
+    measureFoldedElbowAngle(buildScaledSample({joints: {rightWrist}})),
+  ).toEqual(expectedDegrees);
 });

@@ -7,6 +7,9 @@ import {isVisible} from '../pose';
 import type {Pose} from '../pose';
 import type {ScaledSample} from './bodyScale';
 
+/** No elbow closes further, so a smaller angle is an arm seen end-on. */
+const MIN_ELBOW_DEGREES = 35;
+
 function isArmVisible({rightShoulder, rightElbow, rightWrist}: Pose): boolean {
   return [rightShoulder, rightElbow, rightWrist].every(isVisible);
 }
@@ -30,11 +33,12 @@ export function measureElbowAngle({pose, scale}: ScaledSample): number | null {
 
 /** For a forearm that folds back towards the head, where the angle in the picture is the better estimate. */
 export function measureFoldedElbowAngle({pose}: ScaledSample): number | null {
-  return isArmVisible(pose)
-    ? computePictureAngleDegrees(
-        pose.rightShoulder,
-        pose.rightElbow,
-        pose.rightWrist,
-      )
+  const angleDegrees = computePictureAngleDegrees(
+    pose.rightShoulder,
+    pose.rightElbow,
+    pose.rightWrist,
+  );
+  return isArmVisible(pose) && angleDegrees >= MIN_ELBOW_DEGREES
+    ? angleDegrees
     : null;
 }

@@ -15,7 +15,7 @@ const PROFILE_VISIBLE_SHARE = 0.9;
 /** Keeps widely splayed knees from reading as a squat. */
 const MAX_HIDDEN_BEND_DEGREES = 42;
 /** The pose model's own 3D angle is steady, but reads straight legs as 160°. */
-const WORLD_ANGLE_WEIGHT = 0.15;
+const WORLD_ANGLE_WEIGHT = 0.25;
 
 function measurePictureBend([hip, knee, ankle]: Leg): number {
   return 180 - computePictureAngleDegrees(hip, knee, ankle);

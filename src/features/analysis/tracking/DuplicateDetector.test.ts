@@ -20,3 +20,7 @@ it('maps a frame that differs only by noise to its original', () => {
 it('detects a slow change once it has added up', () => {
   expect(listOriginalTimes([100, 108, 116])).toEqual([0, 0, 80]);
 });
+
+it('does not take a long standstill for one repeated frame', () => {
+  expect(listOriginalTimes([100, 100, 100, 100])).toEqual([0, 0, 0, 120]);
+});

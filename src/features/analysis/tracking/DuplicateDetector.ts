@@ -8,6 +8,8 @@ import {createTensor} from '../sampling/tensor';
 const THUMBNAIL_SIZE = {width: 40, height: 40};
 /** Re-encoding a repeated frame changes a sample by less, out of 255. */
 const MAX_NOISE_LEVEL = 14;
+/** A longer run of equal frames is a player who holds still. */
+const MAX_REPEAT_MS = 90;
 
 /** Recognises the frames that a frame rate conversion has repeated, which would read as a standstill. */
 export class DuplicateDetector {
@@ -28,7 +30,8 @@ export class DuplicateDetector {
       (value, index) =>
         Math.abs(value - this.originalValues[index]) > MAX_NOISE_LEVEL,
     );
-    if (hasChanged) {
+    const repeatMs = picture.frame.timeMs - this.originalTimeMs;
+    if (hasChanged || repeatMs > MAX_REPEAT_MS) {
       this.originalValues.set(values);
       this.originalTimeMs = picture.frame.timeMs;
     }

@@ -1,5 +1,4 @@
 import type {AnalysisContext} from '../analysisContext';
-import {estimatePose} from '../inference/estimatePose';
 import type {PoseEstimate} from '../inference/estimatePose';
 import {locateRacket} from '../inference/locateRacket';
 import type {RacketObservation} from '../inference/locateRacket';
@@ -7,10 +6,10 @@ import {findNearestSample} from '../math/timeSeries';
 import type {TimeRange} from '../math/timeSeries';
 import type {Picture} from '../sampling/picture';
 import type {Region} from '../sampling/region';
-import {isContinuousStep} from '../scanning/bodyRegions';
 import type {SwingCandidate} from '../scanning/findSwingCandidates';
 import type {Size} from '../types';
 import {DuplicateDetector} from './DuplicateDetector';
+import {followPose} from './followPose';
 
 /** While tracking, the screen shows only the tips that are more likely right than wrong. */
 const MIN_REPORTED_TIP_PROBABILITY = 0.5;
@@ -31,15 +30,14 @@ export class SwingObserver {
   /** In time order. */
   readonly observations: Observation[] = [];
   pictureSize: Size = {width: 0, height: 0};
+  private readonly inferredTimesMs: number[] = [];
+  private readonly estimates: PoseEstimate[] = [];
   private racketInference = Promise.resolve();
 
   constructor(
     private readonly context: AnalysisContext,
     private readonly candidate: SwingCandidate,
   ) {}
-
-  private readonly inferredTimesMs: number[] = [];
-  private readonly estimates: PoseEstimate[] = [];
 
   /**
    * Observes each frame of `range` that is at least `getMinGapMs` away from the
@@ -86,13 +84,13 @@ export class SwingObserver {
     this.pictureSize = {width: picture.width, height: picture.height};
     this.inferredTimesMs.push(timeMs);
     const region = this.predictRegion(timeMs);
-    const estimate = await estimatePose(
+    const estimate = await followPose(
       this.context.models.poseFull,
       picture,
       region,
     );
     await this.racketInference;
-    if (estimate && isContinuousStep(region, estimate.region)) {
+    if (estimate) {
       this.estimates.push(estimate);
       this.racketInference = this.observeRacket(picture, estimate);
       // A rejection surfaces at the next `await`; until then it must not count as unhandled.

@@ -5,7 +5,7 @@ import type {Observation} from './SwingObserver';
 
 const NEIGHBOR_RADIUS_MS = 140;
 /** No trunk turns this far within `NEIGHBOR_RADIUS_MS`. */
-const MAX_TURN_DEGREES = 110;
+const MAX_TURN_DEGREES = 90;
 
 /** Removes the frames in which the pose model has exchanged the player's left and right. */
 export function removeSideSwaps(observations: Observation[]): Observation[] {

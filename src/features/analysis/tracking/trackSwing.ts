@@ -11,6 +11,9 @@ import {SwingObserver} from './SwingObserver';
 import type {FrameTime, Observation} from './SwingObserver';
 
 const SEARCH_RADIUS_MS = 420;
+/** A swing nearer the clip's start or end is cut off, so a complete one takes its place. */
+const MIN_LEAD_MS = 330;
+const MIN_TAIL_MS = 130;
 /** Relative to contact. */
 const SWING_RANGE = {startMs: -1100, endMs: 700};
 const GUIDE_BEARING_DEGREES = 45;
@@ -50,7 +53,14 @@ export async function trackSwing(
       () => SPARSE_GAP_MS,
     );
   }
-  const {path, sweep} = buildSwing(observer.observations, stroke);
+  const innerRange = {
+    startMs: MIN_LEAD_MS,
+    endMs: context.reader.durationMs - MIN_TAIL_MS,
+  };
+  const {path, sweep} = buildSwing(
+    selectInRange(observer.observations, innerRange),
+    stroke,
+  );
   const contactMs = detectContact(
     path,
     sweep.timeMs,

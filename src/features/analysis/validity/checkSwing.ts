@@ -13,7 +13,7 @@ import type {SwingSample} from '../tracking/swing';
 
 /** Speeds of the racket's throat in torso lengths a second. A walker's racket reaches 5. */
 const MIN_VOLLEY_SPEED = 2.8;
-const MIN_FULL_SWING_SPEED = 6;
+const MIN_FULL_SWING_SPEED = 7;
 /** Faster than an arm can cross the body: the track has jumped. */
 const MAX_SPEED = 35;
 

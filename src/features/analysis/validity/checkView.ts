@@ -1,13 +1,8 @@
 import {AnalysisFailure} from '../AnalysisFailure';
 import {computeMedian, computeQuantile} from '../math/statistics';
 import type {BearingRange} from '../metrics/estimateBearing';
-import {
-  isVisible,
-  measureShoulderYawDegrees,
-  measureTorsoPixels,
-} from '../pose';
+import {measureShoulderYawDegrees, measureTorsoPixels} from '../pose';
 import type {Pose} from '../pose';
-import type {Swing} from '../tracking/buildSwing';
 import type {Size} from '../types';
 
 /** Seen from the front, even a long preparation keeps the median under 90°. */
@@ -16,7 +11,8 @@ const MAX_MEDIAN_YAW_DEGREES = 105;
 const MAX_BEARING_DEGREES = 75;
 /** A narrower picture cannot hold a swing. */
 const MIN_SHORT_SIDE_TORSOS = 2.8;
-const MIN_WHOLE_BODY_SHARE = 0.5;
+/** A player about 15 m from a phone. */
+const MAX_SHORT_SIDE_TORSOS = 22;
 /** Leaning and stepping in change a torso's length in the picture by far less. */
 const MAX_TORSO_LENGTH_RATIO = 2;
 
@@ -41,25 +37,18 @@ export function checkNotFromSide({minDegrees}: BearingRange): void {
   }
 }
 
-/** Fails a close-up. Cropped feet cost only the knee criterion. */
-export function checkWholeBody(
-  {samples, torsoPixels}: Swing,
+export function checkPlayerSize(
+  torsoPixels: number,
   {width, height}: Size,
 ): void {
   const shortSideTorsos = Math.min(width, height) / torsoPixels;
-  if (shortSideTorsos < MIN_SHORT_SIDE_TORSOS) {
+  if (
+    shortSideTorsos < MIN_SHORT_SIDE_TORSOS ||
+    shortSideTorsos > MAX_SHORT_SIDE_TORSOS
+  ) {
     throw new AnalysisFailure(
       'no_person',
-      `the picture spans only ${shortSideTorsos} torso lengths`,
-    );
-  }
-  const wholeCount = samples.filter(({pose}) =>
-    [pose.leftKnee, pose.rightKnee].some(isVisible),
-  ).length;
-  if (wholeCount < MIN_WHOLE_BODY_SHARE * samples.length) {
-    throw new AnalysisFailure(
-      'no_person',
-      `${wholeCount} of ${samples.length} frames show a knee`,
+      `the picture's short side spans ${shortSideTorsos} torso lengths`,
     );
   }
 }

@@ -12,7 +12,11 @@ import {useQuotaGate} from 'scenes/shared/useQuotaGate';
 import {FAILURE_PRESENTATIONS} from './failurePresentations';
 
 /** With the wrong racket arm, the racket is missing or a forehand looks like a backhand. */
-const HANDEDNESS_FAILURES: AnalysisFailure[] = ['no_racket', 'wrong_stroke'];
+const HANDEDNESS_FAILURES: AnalysisFailure[] = [
+  'no_racket',
+  'no_swing',
+  'wrong_stroke',
+];
 
 export interface FailureViewModel {
   canFilmAgain: boolean;
