@@ -1,6 +1,7 @@
 """Measures an exported model on generated data that it was not trained on."""
 
 import argparse
+from collections.abc import Iterator
 from pathlib import Path
 
 import numpy as np
@@ -22,48 +23,51 @@ from training.samples import Sample, compose_batch
 RACKET_LENGTH_PX = 40
 TOLERANCE_RACKET_LENGTHS = 0.2
 CENTROID_RADIUS_PX = 2 * CELL_SIZE_PX
-PRESENCE_THRESHOLD = 0.5
+MIN_DETECTION_CONFIDENCE = 0.3
 
 
-def run_model(model_path: Path, images: Image) -> tuple[FloatArray, FloatArray]:
-    """Returns each image's keypoint probabilities and shaft depth."""
+def run_model(model_path: Path, images: Image) -> Iterator[FloatArray]:
+    """Yields each image's keypoints x cells probabilities."""
     interpreter = tf.lite.Interpreter(str(model_path))
     interpreter.allocate_tensors()
-    [image_input] = interpreter.get_input_details()
-    probability_output, depth_output = interpreter.get_output_details()
-    probabilities, shaft_depths = [], []
+    [model_input] = interpreter.get_input_details()
+    [model_output] = interpreter.get_output_details()
     for image in images:
-        interpreter.set_tensor(image_input["index"], image[None].astype(np.float32))
+        interpreter.set_tensor(model_input["index"], image[None].astype(np.float32))
         interpreter.invoke()
-        probabilities.append(interpreter.get_tensor(probability_output["index"])[0])
-        shaft_depths.append(interpreter.get_tensor(depth_output["index"]).item())
-    return np.array(probabilities), np.array(shaft_depths)
+        yield interpreter.get_tensor(model_output["index"])[0, :CELL_COUNT].T
 
 
-def locate_peak(probabilities: FloatArray) -> FloatArray:
-    """Returns the centroid around one heatmap's maximum, in pixels."""
-    heatmap = probabilities[:CELL_COUNT]
+def locate_peak(heatmap: FloatArray) -> tuple[float, float, float]:
+    """Returns x, y and confidence: the centroid and the sum of the cells around the maximum."""
     distances_px = np.abs(CELL_CENTERS_PX - CELL_CENTERS_PX[heatmap.argmax()]).max(axis=1)
     weights = heatmap * (distances_px <= CENTROID_RADIUS_PX)
-    return np.asarray(np.average(CELL_CENTERS_PX, axis=0, weights=weights))
+    x, y = np.average(CELL_CENTERS_PX, axis=0, weights=weights)
+    return x, y, weights.sum()
 
 
-def print_report(batch: Sample, probabilities: FloatArray, shaft_depths: FloatArray) -> None:
-    has_racket, is_empty = batch.presence == 1, batch.presence == 0
-    is_detected = 1 - probabilities[:, CELL_COUNT, TIP_INDEX] > PRESENCE_THRESHOLD
-    print(f"detected in {is_detected[has_racket].mean():.1%} of {has_racket.sum()} racket crops")
-    print(f"detected in {is_detected[is_empty].mean():.1%} of {is_empty.sum()} empty-hand crops")
+def print_detection_rate(label: str, confidences: FloatArray) -> None:
+    detection_rate = np.mean(confidences > MIN_DETECTION_CONFIDENCE)
+    print(
+        f"{len(confidences)} crops {label}: tip detected in {detection_rate:.1%}, "
+        f"mean confidence {confidences.mean():.2f}"
+    )
 
-    peaks_px = np.array([[locate_peak(heatmap) for heatmap in row.T] for row in probabilities])
-    errors = np.linalg.norm(peaks_px - batch.keypoints_px, axis=-1)[has_racket] / RACKET_LENGTH_PX
+
+def print_report(batch: Sample, peaks: FloatArray) -> None:
+    has_racket = batch.presence == 1
+    positions_px, confidences = peaks[:, :, :2], peaks[:, TIP_INDEX, 2]
+    print_detection_rate("with a racket", confidences[has_racket])
+    print_detection_rate("without a racket", confidences[batch.presence == 0])
+
+    errors_px = np.linalg.norm(positions_px - batch.keypoints_px, axis=-1)
     for name, index in [("tip", TIP_INDEX), ("head", HEAD_INDEX), ("grip", GRIP_INDEX)]:
-        hit_rate = np.mean(errors[:, index] <= TOLERANCE_RACKET_LENGTHS)
-        median_error = np.median(errors[:, index])
-        print(f"{name}: {hit_rate:.1%} within tolerance, median error {median_error:.3f} rackets")
-
-    depth_error = np.abs(shaft_depths - batch.shaft_depth)[has_racket].mean()
-    baseline_error = np.abs(batch.shaft_depth[has_racket]).mean()
-    print(f"shaft depth: mean absolute error {depth_error:.2f} (constant 0: {baseline_error:.2f})")
+        errors = errors_px[has_racket, index] / RACKET_LENGTH_PX
+        hit_rate = np.mean(errors <= TOLERANCE_RACKET_LENGTHS)
+        print(
+            f"{name}: {hit_rate:.1%} within {TOLERANCE_RACKET_LENGTHS} racket lengths, "
+            f"median error {np.median(errors):.3f}"
+        )
 
 
 def main() -> None:
@@ -76,7 +80,9 @@ def main() -> None:
 
     rng = np.random.default_rng(arguments.seed)
     batch = compose_batch(load_dataset(arguments.data), arguments.samples, rng)
-    print_report(batch, *run_model(arguments.model, batch.image))
+    outputs = run_model(arguments.model, batch.image)
+    peaks = [[locate_peak(heatmap) for heatmap in heatmaps] for heatmaps in outputs]
+    print_report(batch, np.array(peaks))
 
 
 if __name__ == "__main__":

@@ -8,14 +8,14 @@ import tensorflow as tf
 from tensorflow.python.framework.convert_to_constants import convert_variables_to_constants_v2
 
 from training.contract import INPUT_SIZE_PX
-from training.network import build_network, predict_racket
+from training.network import build_network, predict_keypoints
 
 APP_MODEL_PATH = Path(__file__).parents[3] / "src/assets/models/racket.tflite"
 
 
 def convert_network(network: keras.Model) -> bytes:
     signature = tf.TensorSpec([1, INPUT_SIZE_PX, INPUT_SIZE_PX, 3], name="image")
-    function = tf.function(lambda image: predict_racket(network, image))
+    function = tf.function(lambda image: predict_keypoints(network, image))
     # The converter does not recognise Keras 3 variables, and would leave them uninitialised.
     frozen_function = convert_variables_to_constants_v2(function.get_concrete_function(signature))
     converter = tf.lite.TFLiteConverter.from_concrete_functions([frozen_function])

@@ -9,7 +9,7 @@ from training.samples import Sample
 TARGET_SIGMA_PX = 2.3
 KEYPOINT_WEIGHTS = [0.5, 0.25, 0.25]
 DEPTH_WEIGHT = 1.5
-# The mask is not exported. It gives every cell a target, which speeds up learning.
+# The racket's mask gives every cell a target, not only the few around a keypoint.
 MASK_WEIGHT = 12.0
 
 

@@ -7,7 +7,7 @@ import numpy as np
 import tensorflow as tf
 
 from training.backbone import Backbone
-from training.contract import CELL_COUNT, HEAD_INDEX, INPUT_SIZE_PX, KEYPOINT_COUNT
+from training.contract import CELL_COUNT, INPUT_SIZE_PX, KEYPOINT_COUNT
 
 COARSE_CHANNEL_COUNT = 96
 FINE_CHANNEL_COUNT = 48
@@ -86,9 +86,7 @@ def compute_cell_outputs(network: keras.Model, images: tf.Tensor, training: bool
     )
 
 
-def predict_racket(network: keras.Model, images: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
-    """Returns the exported model's outputs: keypoint probabilities and shaft depth."""
+def predict_keypoints(network: keras.Model, images: tf.Tensor) -> tf.Tensor:
+    """Returns the exported model's output. Shaft depth and mask are training targets only."""
     outputs = compute_cell_outputs(network, images, training=False)
-    head_weights = tf.nn.softmax(outputs.keypoint_logits[:, :CELL_COUNT, HEAD_INDEX])
-    shaft_depth = tf.reduce_sum(head_weights * outputs.shaft_depths, axis=1, keepdims=True)
-    return tf.nn.softmax(outputs.keypoint_logits, axis=1), tf.clip_by_value(shaft_depth, -1, 1)
+    return tf.nn.softmax(outputs.keypoint_logits, axis=1)
