@@ -13,7 +13,11 @@ import {buildSwing} from './tracking/buildSwing';
 import {interpolateSample} from './tracking/swing';
 import type {ObservedSwing} from './tracking/trackSwing';
 import type {StrokeRating} from './types';
-import {checkRacketArm, checkRacketShare} from './validity/checkRacket';
+import {
+  checkOneHanded,
+  checkRacketArm,
+  checkRacketShare,
+} from './validity/checkRacket';
 import {checkStrokeFamily} from './validity/checkStrokeFamily';
 import {checkSwingCoverage, checkSwingSpeed} from './validity/checkSwing';
 import {
@@ -44,6 +48,7 @@ export function rateSwing(
   checkRacketShare(swing);
   checkRacketArm(swing);
   checkStrokeFamily(swing, stroke);
+  checkOneHanded(swing, stroke);
 
   const times = detectPhases(swing, stroke, getLikeliestBearing(bearing));
   checkSwingCoverage(swing.samples, times.contact);

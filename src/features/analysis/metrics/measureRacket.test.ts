@@ -26,3 +26,11 @@ it.each([
 ])('measures the tilt of a racket that %s', (_, tip, expectedDegrees) => {
   expect(measureRacketAngle(buildSample(tip))).toBeCloseTo(expectedDegrees);
 });
+
+it('does not measure a doubtful tip beside a hidden wrist', () => {
+  const sample = buildScaledSample({hiddenJoints: ['rightWrist']});
+
+  expect(
+    measureRacketHeight({...sample, tip: {x: 500, y: 200, probability: 0.4}}),
+  ).toBeNull();
+});

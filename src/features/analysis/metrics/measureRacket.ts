@@ -4,7 +4,7 @@ import {
   interpolatePoint,
 } from '../math/geometry';
 import type {Point} from '../math/geometry';
-import {getHipCenter} from '../pose';
+import {getHipCenter, isVisible} from '../pose';
 import type {ScaledSample} from './bodyScale';
 
 const SWEET_SPOT_FRACTION = 0.7;
@@ -12,9 +12,19 @@ const SWEET_SPOT_FRACTION = 0.7;
 const RACKET_LENGTH_TORSOS = 0.88;
 /** Where the recording guide puts the phone. */
 const CAMERA_DISTANCE_METERS = 5;
+const CONFIDENT_TIP_PROBABILITY = 0.5;
 
 export function locateSweetSpot(wrist: Point, tip: Point): Point {
   return interpolatePoint(wrist, tip, SWEET_SPOT_FRACTION);
+}
+
+/** Around a guessed wrist, a weak peak is often the raised free hand. */
+function getReliableTip({pose, tip}: ScaledSample): Point | null {
+  const isReliable =
+    tip &&
+    (isVisible(pose.rightWrist) ||
+      tip.probability >= CONFIDENT_TIP_PROBABILITY);
+  return isReliable ? tip : null;
 }
 
 /** A racket nearer the lens than the body looks larger. */
@@ -24,7 +34,8 @@ function measureTorsoPixelsAtRacket({pose, scale}: ScaledSample): number {
 
 /** Returns the sweet spot's height above the hips, in torso lengths. */
 export function measureRacketHeight(sample: ScaledSample): number | null {
-  const {pose, tip} = sample;
+  const {pose} = sample;
+  const tip = getReliableTip(sample);
   if (!tip) {
     return null;
   }
@@ -35,7 +46,8 @@ export function measureRacketHeight(sample: ScaledSample): number | null {
 
 /** Returns the shaft's tilt from its rise, which holds also when it points at the lens. */
 export function measureRacketAngle(sample: ScaledSample): number | null {
-  const {pose, tip} = sample;
+  const {pose} = sample;
+  const tip = getReliableTip(sample);
   if (!tip) {
     return null;
   }

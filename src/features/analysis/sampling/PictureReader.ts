@@ -47,8 +47,8 @@ export class PictureReader {
     while (picture && picture.frame.timeMs <= range.endMs) {
       const nextPicture = this.readNextPicture();
       const visit = visitPicture(picture);
-      // The clip must not be closed during a read, so a failed visit waits for it.
-      await Promise.allSettled([visit, nextPicture]);
+      // Both settle before either error is thrown, so no read or inference outlives the pass.
+      await Promise.all([visit, nextPicture].map(task => task.catch(() => {})));
       await visit;
       picture = await nextPicture;
     }

@@ -11,6 +11,9 @@ import type {Picture} from './picture';
 import type {Tensor} from './tensor';
 import {toneMapTensor} from './toneMapping';
 
+/** With a longer step, the nearest pixel is off by at most a fifth of a tensor pixel. */
+const MAX_BILINEAR_STEP_PIXELS = 2.5;
+
 /**
  * Fills `tensor` with SDR RGB from the part of `picture` on to which `crop` maps
  * the unit square. Whatever lies outside the picture is black.
@@ -36,8 +39,8 @@ export function sampleTensor(
 }
 
 /**
- * Bilinear in luma and nearest in chroma. This is the pipeline's hot loop and
- * Hermes has no JIT, so the loop reads only local variables and calls nothing.
+ * This is the pipeline's hot loop and Hermes has no JIT, so the loop reads only
+ * local variables, calls nothing, and interpolates only luma.
  */
 function resampleFrame(
   frame: YuvFrame,
@@ -51,14 +54,16 @@ function resampleFrame(
   const {offset: uOffset, rowStride: uRow, pixelStride: uPixel} = frame.u;
   const {offset: vOffset, rowStride: vRow, pixelStride: vPixel} = frame.v;
   const lumaBias = black - blackLevel * lumaGain;
-  const maxX = frame.width - 1;
-  const maxY = frame.height - 1;
+  const isBilinear = Math.hypot(stepX, stepY) < MAX_BILINEAR_STEP_PIXELS;
+  // Interpolation runs between pixel centres, which are half a pixel from the corners.
+  const shift = isBilinear ? 0.5 : 0;
+  const maxX = frame.width - 2 * shift;
+  const maxY = frame.height - 2 * shift;
   let index = 0;
 
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {
-    // A sample sits at its pixel's centre, half a pixel from the corner.
-    let x = origin.x + rowIndex * yAxis.x - 0.5;
-    let y = origin.y + rowIndex * yAxis.y - 0.5;
+    let x = origin.x + rowIndex * yAxis.x - shift;
+    let y = origin.y + rowIndex * yAxis.y - shift;
     const rowEnd = index + 3 * width;
     for (; index < rowEnd; x += stepX, y += stepY) {
       if (!(x >= 0 && y >= 0 && x < maxX && y < maxY)) {
@@ -69,14 +74,17 @@ function resampleFrame(
       }
       const left = x | 0;
       const top = y | 0;
-      const fractionX = x - left;
       const upperIndex = yOffset + top * yRow + left * yPixel;
-      const lowerIndex = upperIndex + yRow;
-      let upper = pixels[upperIndex];
-      let lower = pixels[lowerIndex];
-      upper += (pixels[upperIndex + yPixel] - upper) * fractionX;
-      lower += (pixels[lowerIndex + yPixel] - lower) * fractionX;
-      const luma = (upper + (lower - upper) * (y - top)) * lumaGain + lumaBias;
+      let luma = pixels[upperIndex];
+      if (isBilinear) {
+        const fractionX = x - left;
+        const lowerIndex = upperIndex + yRow;
+        let lower = pixels[lowerIndex];
+        lower += (pixels[lowerIndex + yPixel] - lower) * fractionX;
+        luma += (pixels[upperIndex + yPixel] - luma) * fractionX;
+        luma += (lower - luma) * (y - top);
+      }
+      luma = luma * lumaGain + lumaBias;
 
       const chromaX = left >> 1;
       const chromaY = top >> 1;

@@ -18,11 +18,14 @@ const MIN_TAIL_MS = 130;
 const SWING_RANGE = {startMs: -1100, endMs: 700};
 const GUIDE_BEARING_DEGREES = 45;
 
-/** Each gap is just under the frame interval at 15, 30 or 60 fps. */
-const SPARSE_GAP_MS = 60;
+/** Each gap is just under the frame interval at 60, 30, 15 or 8 fps. */
+const SEARCH_GAP_MS = 60;
+const SPARSE_GAP_MS = 115;
+/** Relative to contact: the contact itself, the fast part, and all that is measured. */
 const DENSE_ZONES = [
-  {contactRadiusMs: 70, gapMs: 14},
-  {contactRadiusMs: 400, gapMs: 28},
+  {startMs: -60, endMs: 60, gapMs: 14},
+  {startMs: -300, endMs: 400, gapMs: 28},
+  {startMs: -600, endMs: 500, gapMs: SEARCH_GAP_MS},
 ];
 
 export interface ObservedSwing {
@@ -33,9 +36,9 @@ export interface ObservedSwing {
   pictureSize: Size;
 }
 
-function getMinGapMs(distanceToContactMs: number): number {
+function getMinGapMs(offsetMs: number): number {
   const zone = DENSE_ZONES.find(
-    ({contactRadiusMs}) => distanceToContactMs < contactRadiusMs,
+    ({startMs, endMs}) => offsetMs >= startMs && offsetMs <= endMs,
   );
   return zone?.gapMs ?? SPARSE_GAP_MS;
 }
@@ -50,7 +53,7 @@ export async function trackSwing(
   for (const {timeMs} of candidate.movements) {
     await observer.observeRange(
       createRangeAround(timeMs, SEARCH_RADIUS_MS),
-      () => SPARSE_GAP_MS,
+      () => SEARCH_GAP_MS,
     );
   }
   const innerRange = {
@@ -70,7 +73,7 @@ export async function trackSwing(
 
   const range = shiftRange(SWING_RANGE, contactMs);
   const frameTimes = await observer.observeRange(range, timeMs =>
-    getMinGapMs(Math.abs(timeMs - contactMs)),
+    getMinGapMs(timeMs - contactMs),
   );
   return {
     track: candidate.track,

@@ -1,13 +1,16 @@
+import {STROKES} from 'features/strokes';
+
 import {buildScaledSample} from '../../../../dev/testing/syntheticPose';
-import {checkRacketArm} from './checkRacket';
+import {checkOneHanded, checkRacketArm} from './checkRacket';
 
 const readySample = buildScaledSample({}, {x: 0, y: -0.6});
 const armOut = {joints: {rightWrist: {x: -0.7, y: -0.4, z: 0}}};
 
-function buildSwing(armOutSample) {
+function buildSwing(swingSample) {
   return {
-    samples: [...Array(10).fill(readySample), ...Array(5).fill(armOutSample)],
+    samples: [...Array(10).fill(readySample), ...Array(5).fill(swingSample)],
     torsoPixels: 100,
+    sweep: {timeMs: 0},
   };
 }
 
@@ -23,4 +26,16 @@ it('passes when the racket stays with the selected hand', () => {
   const swing = buildSwing(buildScaledSample(armOut, {x: -1.1, y: -0.4}));
 
   expect(() => checkRacketArm(swing)).not.toThrow();
+});
+
+it('fails a forehand in which the hands never part', () => {
+  expect(() =>
+    checkOneHanded(buildSwing(readySample), STROKES.forehand),
+  ).toThrow('both hands stay on the racket');
+});
+
+it('passes a two-handed backhand', () => {
+  expect(() =>
+    checkOneHanded(buildSwing(readySample), STROKES.backhand),
+  ).not.toThrow();
 });
