@@ -8,7 +8,7 @@ import {sampleTensor} from './sampling/sampleTensor';
 import {createTensor} from './sampling/tensor';
 import type {StrokeRating} from './types';
 
-const POSTER_SIDE_PIXELS = 384;
+const POSTER_SIDE_PIXELS = 352;
 /** Keeps a rounded seek time from passing the frame. */
 const SEEK_MARGIN_MS = 1;
 

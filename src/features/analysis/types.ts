@@ -64,7 +64,7 @@ export interface Bounds extends Size {
 }
 
 export interface FrameKeypoints {
-  /** Presentation time, counted from the clip's first frame. */
+  /** The position at which a video player shows the frame. */
   timeMs: number;
   joints: Record<JointName, Keypoint>;
   racketTip: Keypoint | null;
