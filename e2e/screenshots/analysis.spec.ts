@@ -9,7 +9,7 @@ defineScreenshots(
   async (app, saveScreenshot) => {
     await app.importForehand(WEAK_FOREHAND);
     await app.waitForTracking();
-    await saveScreenshot('analysing');
+    await saveScreenshot('analysing', 100);
     await app.waitForScore();
     await saveScreenshot('result-first');
     await app.pressButton(app.t('result.reviewFrames'));

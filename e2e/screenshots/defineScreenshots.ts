@@ -13,16 +13,20 @@ const DEVICES = {
   de: {locale: 'de-DE', viewport: {width: 360, height: 640}},
 };
 
-type SaveScreenshot = (name: string) => Promise<void>;
+/** A state that ends by itself needs a short `settleDurationMs`. */
+type SaveScreenshot = (
+  name: string,
+  settleDurationMs?: number,
+) => Promise<void>;
 
-async function waitUntilSettled(page: Page): Promise<void> {
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+async function waitUntilSettled(page: Page, durationMs: number): Promise<void> {
+  await page.waitForTimeout(durationMs);
   await page.waitForFunction(() =>
     [...document.querySelectorAll('video')].every(
       video => video.readyState >= video.HAVE_CURRENT_DATA && !video.seeking,
     ),
   );
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.waitForTimeout(durationMs);
 }
 
 /** Defines one test per device that opens `url` and runs `captureFlow`. */
@@ -42,8 +46,11 @@ export function defineScreenshots(
       test(title, async ({app, page, consoleErrors}) => {
         await page.goto(url);
         await page.getByRole('button').first().waitFor();
-        const saveScreenshot: SaveScreenshot = async name => {
-          await waitUntilSettled(page);
+        const saveScreenshot: SaveScreenshot = async (
+          name,
+          settleDurationMs = SETTLE_DURATION_MS,
+        ) => {
+          await waitUntilSettled(page, settleDurationMs);
           await page.screenshot({
             path: join(OUTPUT_DIRECTORY, language, `${name}.png`),
           });

@@ -4,7 +4,7 @@ import type {SwingSample} from './tracking/swing';
 import type {AnalysisProgress, AnalysisRequest, Size} from './types';
 
 /** What tracking one swing usually takes; the exact count is known only at its end. */
-const EXPECTED_SWING_FRAME_COUNT = 48;
+const EXPECTED_SWING_FRAME_COUNT = 36;
 
 export class ProgressReporter {
   private processedFrameCount = 0;

@@ -8,9 +8,13 @@ it('adds a known bearing', () => {
 });
 
 it('reports no fault that some possible bearing would clear', () => {
-  expect(addBearing(100, uncertainBearing, criterion)).toBe(110);
+  expect(addBearing(100, uncertainBearing, criterion)).toBe(100);
 });
 
 it('reports a fault that holds for every possible bearing', () => {
   expect(addBearing(-30, uncertainBearing, criterion)).toBe(30);
+});
+
+it('does not put an uncertain value on an edge, where it would be fine-tuned', () => {
+  expect(addBearing(45, uncertainBearing, criterion)).toBe(85);
 });

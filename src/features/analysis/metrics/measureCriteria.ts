@@ -7,7 +7,6 @@ import {createMeasurement} from '../scoring/computeScore';
 import type {SwingSample} from '../tracking/swing';
 import type {Measurement} from '../types';
 import {addBodyScale} from './bodyScale';
-import {getLikeliestBearing} from './estimateBearing';
 import type {BearingRange} from './estimateBearing';
 import {measureCriterion} from './measureCriterion';
 
@@ -15,15 +14,17 @@ const RACKET_METRICS: Metric[] = ['racket_angle', 'contact_height_ratio'];
 /** A quarter, with room for the rounding of a sum of weights. */
 const MAX_MISSING_WEIGHT = 0.251;
 
-/** Turns an angle from the lens into one from the net. An uncertain bearing never counts against the player. */
+/**
+ * Turns an angle from the lens into one from the net. Of the possible values it
+ * returns the one nearest the target's middle, so that doubt never causes advice.
+ */
 export function addBearing(
   turnDegrees: number,
   bearing: BearingRange,
   criterion: Criterion,
 ): number {
-  const likeliestValue = turnDegrees + getLikeliestBearing(bearing);
   return clampValue(
-    clampValue(likeliestValue, criterion.targetMin, criterion.targetMax),
+    (criterion.targetMin + criterion.targetMax) / 2,
     turnDegrees + bearing.minDegrees,
     turnDegrees + bearing.maxDegrees,
   );
