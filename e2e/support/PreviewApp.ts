@@ -5,7 +5,7 @@ import type {StrokeId} from 'features/strokes';
 import {createI18n} from 'i18n/createI18n';
 import type {Language} from 'i18n/languages';
 
-export const ANALYSIS_TIMEOUT_MS = 300_000;
+const ANALYSIS_TIMEOUT_MS = 300_000;
 
 /** Operates the app by accessible name, in the app's language. */
 export class PreviewApp {

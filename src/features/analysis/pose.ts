@@ -40,7 +40,7 @@ export function getOppositeJoint(name: JointName): JointName {
   ) as JointName;
 }
 
-export function interpolateLandmark(
+function interpolateLandmark(
   start: Landmark,
   end: Landmark,
   fraction: number,

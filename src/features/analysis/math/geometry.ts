@@ -52,7 +52,7 @@ export function computeLength({x, y, z}: Vector3): number {
   return Math.hypot(x, y, z);
 }
 
-export function computeDotProduct(first: Vector3, second: Vector3): number {
+function computeDotProduct(first: Vector3, second: Vector3): number {
   return first.x * second.x + first.y * second.y + first.z * second.z;
 }
 
